@@ -1,0 +1,77 @@
+import { assemble, disassemble } from 'es-hangul';
+
+/** A substitution on a stem that is spelled out in jamo. */
+type JamoRule = readonly [pattern: RegExp, replacement: string];
+
+/** Stems that irregular verbs use before a vowel: 어렵 → 어려우, 듣 → 들으, 짓 → 지으. */
+const IRREGULAR_STEM_RULES: readonly JamoRule[] = [
+  [/(?<!ㅈㅏ|ㅇㅣ|ㅈㅓ|ㅈㅗ|ㅃㅗ|ㅆㅣ|ㅇㅓ|ㅈㅣ|ㄹ)ㅂ$/, 'ㅇㅜ'],
+  [/(?<=ㄷㅡ|ㄱㅓ|ㅁㅜ|ㅅㅣ|ㄲㅐㄷㅏ)ㄷ$/, 'ㄹㅇㅡ'],
+  [/(?<=ㅈㅣ|ㄴㅏ|ㅇㅣ|ㅂㅜ|ㄱㅡ|ㅈㅓ)ㅅ$/, 'ㅇㅡ'],
+  [/(?<=[ㄹㄸㅁㄱ][ㅏㅓ]|ㅑ)ㅎ$/, ''],
+];
+
+/** The 아/어 forms of a stem. Every rule that matches applies: 되 → 되어 and 돼. */
+const INFINITIVE_RULES: readonly JamoRule[] = [
+  [/ㅎㅏ$/, 'ㅎㅐ'],
+  [/ㅎㅏ$/, 'ㅎㅏㅇㅕ'],
+  [/(?:(?<!ㅎ)ㅏ|[ㅓㅐㅔㅕ])$/, '$&'],
+  [/(?:[ㅏㅑ][ㄱ-ㅎ]+|ㅗ[ㄱ-ㅎ]*)$/, '$&ㅇㅏ'],
+  [/(?:[ㅓㅕㅡ][ㄱ-ㅎ]+|[ㅐㅔㅜㅣ][ㄱ-ㅎ]*)$/, '$&ㅇㅓ'],
+  [/ㅗ$|(?<=ㄴ)ㅗㅎ$/, 'ㅗㅏ'],
+  [/ㅜ$/, 'ㅜㅓ'],
+  [/ㅗㅣ$/, 'ㅗㅐ'],
+  [/(?<=[ㄱ-ㅎ])ㅣ$/, 'ㅕ'],
+  [/(?<=[ㅏㅗ][ㄱ-ㅎ]+)ㅡ$/, 'ㅏ'],
+  [/(?<![ㅏㅗ][ㄱ-ㅎ]+)ㅡ$|(?<=ㅆ)ㅡ$/, 'ㅓ'],
+  [/(?<=[ㅏㅗ])ㄹㅡ$/, 'ㄹㄹㅏ'],
+  [/(?<=[ㅓㅜㅡㅣ])ㄹㅡ$/, 'ㄹㄹㅓ'],
+  [/(?<=[ㄷㄱ]ㅗ)ㅂ$/, 'ㅇㅗㅏ'],
+  [/(?<=[ㄹㄸㅁㄱ])[ㅏㅓ]ㅎ$/, 'ㅐ'],
+];
+
+/** Endings that fuse with a stem that ends in a vowel: 쓰 → 쓴, 쓸, 씀, 씁니다. */
+const FUSED_ENDINGS = ['ㄴ', 'ㄹ', 'ㅁ', 'ㅂㄴㅣ', 'ㅂㅅㅣ'];
+
+/** Endings that replace the final ㄹ of a stem: 만들 → 만든, 만듭니다, 만드는. */
+const RIEUL_DELETION_RULES = ['ㄴ', 'ㄻ', 'ㅂ니', 'ㅂ시', ...'는니네세시셨셔신실십'].map(
+  (ending): JamoRule => [/ㄹ$/, disassemble(ending)],
+);
+
+/** First syllables of the endings that follow a stem, by the kind of stem. */
+const ENDINGS_OF_ANY_STEM = '다고지게기겠는던더도자죠네니나냐거든잖구군느듯';
+const ENDINGS_OF_VOWEL_STEM = '며면므려러니는네세시셨셔신실십';
+const ENDINGS_OF_CONSONANT_STEM = '습으은을음며면므려러';
+
+function applyRules(stemJamo: string, rules: readonly JamoRule[]): string[] {
+  return rules
+    .filter(([pattern]) => pattern.test(stemJamo))
+    .map(([pattern, replacement]) => stemJamo.replace(pattern, replacement));
+}
+
+function appendEndings(stemJamo: string, endings: Iterable<string>): string[] {
+  return Array.from(endings, (ending) => stemJamo + disassemble(ending));
+}
+
+function listEndings(stemJamo: string): Iterable<string> {
+  return /[ㅏ-ㅣ]$/.test(stemJamo)
+    ? [...FUSED_ENDINGS, ...ENDINGS_OF_VOWEL_STEM]
+    : ENDINGS_OF_CONSONANT_STEM;
+}
+
+/**
+ * Returns the prefixes with which the inflected forms of `stem` (Hangul syllables) start:
+ * 쓰 → 쓰고, 쓴, 씁니, 써, 썼, .... There is no dictionary, so a few of them are not words.
+ */
+export function conjugateStem(stem: string): string[] {
+  const stemJamo = disassemble(stem);
+  const stemVariants = [stemJamo, ...applyRules(stemJamo, IRREGULAR_STEM_RULES)];
+  const infinitives = stemVariants.flatMap((variant) => applyRules(variant, INFINITIVE_RULES));
+  const prefixes = [
+    ...appendEndings(stemJamo, ENDINGS_OF_ANY_STEM),
+    ...stemVariants.flatMap((variant) => appendEndings(variant, listEndings(variant))),
+    ...applyRules(stemJamo, RIEUL_DELETION_RULES),
+    ...infinitives.flatMap((infinitive) => [infinitive, `${infinitive}ㅆ`]),
+  ];
+  return [...new Set(prefixes)].map((prefix) => assemble([...prefix]));
+}

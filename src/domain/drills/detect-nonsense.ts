@@ -1,0 +1,41 @@
+import { splitForms } from './check-entry';
+import { getReferenceAnswers, type Drill } from './drill';
+import { extractLetters, extractWords } from './extract-words';
+
+/** Conjoining and compatibility jamo, except U+318D, which serves as a middle dot. */
+const JAMO = /[\u1100-\u11FF\u3131-\u318C]/;
+
+const BARE_ENDINGS = /^(?:이?다|요)*$/;
+const LIGHT_PREDICATE = /^(?:입니다|이에요|예요|[하한했있]다|합니다|했습니다|해요|했어요)$/;
+
+/** Keywords plus a light predicate are a sentence from this share of a reference answer's length. */
+const MIN_TERSE_ANSWER_RATIO = 0.7;
+
+/** One or more words that occur twice in a row, or one syllable four times in a row. */
+const REPETITION = /(?<!\S)([가-힣].*?) \1(?!\S)|([가-힣])\2{3}/g;
+
+export function hasStrayJamo(answer: string): boolean {
+  return JAMO.test(answer);
+}
+
+/** Tests whether `answer` only lists the `mustContain` words of `drill`. */
+export function isKeywordList(drill: Drill, answer: string): boolean {
+  const letters = extractLetters(answer);
+  const remainder = drill.checks.mustContain
+    .flatMap(splitForms)
+    .map(extractLetters)
+    .sort((first, second) => second.length - first.length)
+    .reduce((text, keyword) => text.replaceAll(keyword, ''), letters);
+  if (BARE_ENDINGS.test(remainder)) return true;
+
+  const referenceLengths = getReferenceAnswers(drill).map((text) => extractLetters(text).length);
+  const minLength = Math.min(...referenceLengths) * MIN_TERSE_ANSWER_RATIO;
+  return LIGHT_PREDICATE.test(remainder) && letters.length < minLength;
+}
+
+/** Tests for an immediate repetition that no text of `drill` has, unlike 한 장 한 장. */
+export function hasRepetition(drill: Drill, answer: string): boolean {
+  const drillLetters = extractLetters([drill.source, ...getReferenceAnswers(drill)].join(' '));
+  const repetitions = extractWords(answer).join(' ').match(REPETITION) ?? [];
+  return repetitions.some((repetition) => !drillLetters.includes(extractLetters(repetition)));
+}

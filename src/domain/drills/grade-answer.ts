@@ -1,0 +1,95 @@
+import { countCharacters } from '@/domain/text/count-characters';
+import { normalizeText } from '@/domain/text/normalize-text';
+import { splitSentences } from '@/domain/text/split-sentences';
+
+import { getDisplayPhrase, splitTerms } from './check-entry';
+import type { CheckResult } from './check-result';
+import { hasRepetition, hasStrayJamo, isKeywordList } from './detect-nonsense';
+import type { Drill } from './drill';
+import { endsAsSentence } from './ends-as-sentence';
+import { extractLetters } from './extract-words';
+import { containsTerm, countWordMatches, restoreSpaces } from './match-phrase';
+
+export const MAX_ANSWER_LENGTH = 500;
+
+export interface Grade {
+  passed: boolean;
+  /**
+   * The checks to show. A check that the source itself meets, such as `noStrayJamo` or a forbidden
+   * phrase that the source lacks, is listed only when it fails. `mustContain` is always listed.
+   */
+  checkResults: CheckResult[];
+}
+
+function checkForbiddenEntry(entry: string, text: string): CheckResult {
+  const terms = splitTerms(entry);
+  const distinctTerms = [...new Set(terms)];
+  if (distinctTerms.length > 1) {
+    const passed = distinctTerms.some((term) => countWordMatches(text, term) === 0);
+    return { kind: 'mustNotCombine', phrases: distinctTerms.map(getDisplayPhrase), passed };
+  }
+
+  const [term = entry] = terms;
+  const phrase = getDisplayPhrase(term);
+  const maxCount = terms.length - 1;
+  const passed = countWordMatches(text, term) <= maxCount;
+  return maxCount === 0
+    ? { kind: 'mustNotContain', phrase, passed }
+    : { kind: 'mustNotRepeat', phrase, maxCount, passed };
+}
+
+function checkForbiddenPhrases({ source, checks }: Drill, answer: string): CheckResult[] {
+  const spacedAnswer = restoreSpaces(answer, source);
+  return checks.mustNotContain.flatMap((entry) => {
+    const result = checkForbiddenEntry(entry, spacedAnswer);
+    return result.passed && checkForbiddenEntry(entry, source).passed ? [] : [result];
+  });
+}
+
+function checkRequiredPhrases({ checks }: Drill, answer: string): CheckResult[] {
+  return checks.mustContain.map((entry) => ({
+    kind: 'mustContain',
+    phrase: getDisplayPhrase(entry),
+    passed: containsTerm(answer, entry),
+  }));
+}
+
+function checkLength(limit: number, answer: string): CheckResult {
+  const actual = countCharacters(answer);
+  return { kind: 'maxLength', limit, actual, passed: actual <= limit };
+}
+
+/** A period after a connective (비가 왔고.) does not make a sentence. */
+function checkSentenceCount(limit: number, answer: string): CheckResult {
+  const sentences = splitSentences(answer).map(({ start, end }) => answer.slice(start, end));
+  const actual = sentences.filter(endsAsSentence).length;
+  return { kind: 'minSentences', limit, actual, passed: actual >= limit };
+}
+
+function findGeneralFailures(drill: Drill, answer: string): CheckResult[] {
+  const containsSource = extractLetters(answer).includes(extractLetters(drill.source));
+  const results: CheckResult[] = [
+    { kind: 'rewritesSource', passed: !containsSource },
+    { kind: 'noStrayJamo', passed: !hasStrayJamo(answer) },
+    { kind: 'completeSentence', passed: endsAsSentence(answer) && !isKeywordList(drill, answer) },
+    { kind: 'noRepetition', passed: !hasRepetition(drill, answer) },
+  ];
+  return results.filter(({ passed }) => !passed);
+}
+
+/** Grades `answer` as typed. One over `MAX_ANSWER_LENGTH` fails with that check alone. */
+export function gradeAnswer(drill: Drill, answer: string): Grade {
+  const text = normalizeText(answer).trim();
+  const answerLimitResult = checkLength(MAX_ANSWER_LENGTH, text);
+  if (!answerLimitResult.passed) return { passed: false, checkResults: [answerLimitResult] };
+
+  const { maxLength, minSentences } = drill.checks;
+  const checkResults = [
+    ...findGeneralFailures(drill, text),
+    ...checkForbiddenPhrases(drill, text),
+    ...checkRequiredPhrases(drill, text),
+    ...(maxLength === null ? [] : [checkLength(maxLength, text)]),
+    ...(minSentences === null ? [] : [checkSentenceCount(minSentences, text)]),
+  ];
+  return { passed: checkResults.every(({ passed }) => passed), checkResults };
+}
