@@ -1,0 +1,51 @@
+import type { Span } from '@/domain/text/span';
+
+import { attachParticle } from './attach-particle';
+import { conjugateVerb } from './conjugate-verb';
+import { createPatternMatcher, type PatternMatch } from './create-pattern-matcher';
+import { splitNormalizedLines } from './split-normalized-lines';
+import type { StyleRule } from './style-rule';
+
+/** An edit that puts `text` in place of the span. */
+export interface Replacement extends Span {
+  text: string;
+}
+
+/** A `{placeholder}` or a run of plain text. */
+const TEMPLATE_TOKEN = /\{([^}]+)\}|[^{]+/g;
+
+function renderTemplate(template: string, groups: PatternMatch['groups']): string {
+  let output = '';
+  for (const [token, placeholder] of template.matchAll(TEMPLATE_TOKEN)) {
+    if (placeholder === undefined) output += token;
+    else if (placeholder === 'ending') output = conjugateVerb(output, groups.ending ?? '');
+    else if (placeholder === 'particle') output = attachParticle(output, groups.particle ?? '');
+    else if (placeholder.startsWith('+')) output = attachParticle(output, placeholder.slice(1));
+    else output += groups[placeholder] ?? '';
+  }
+  return output;
+}
+
+/**
+ * Returns the one-tap replacement for `flag`, which `rule` raised in `text`, or null if the rule
+ * gives only a direction there.
+ */
+export function findReplacement(text: string, flag: Span, rule: StyleRule): Replacement | null {
+  if (rule.category === 'long') return null;
+
+  const findMatches = createPatternMatcher([rule]);
+  for (const line of splitNormalizedLines(text)) {
+    for (const match of findMatches(line.text)) {
+      const { start, end } = line.toOriginalSpan(match);
+      const template = match.pattern.replacement;
+      if (start === flag.start && end === flag.end && template !== null) {
+        return { start, end, text: renderTemplate(template, match.groups) };
+      }
+    }
+  }
+  return null;
+}
+
+export function applyReplacement(text: string, replacement: Replacement): string {
+  return text.slice(0, replacement.start) + replacement.text + text.slice(replacement.end);
+}
