@@ -1,0 +1,9 @@
+export const LITERARY_TECHNIQUES = [
+  'metaphor',
+  'contrast',
+  'personification',
+  'sensory',
+  'rhythm',
+] as const;
+
+export type LiteraryTechnique = (typeof LITERARY_TECHNIQUES)[number];
