@@ -1,4 +1,4 @@
-import { BOUND_WORD, QUOTING_VERB } from './continuations';
+import { BOUND_WORD, QUOTING_VERB } from './next-word';
 import { matchesAt, skipMatch } from './match-at';
 
 /** Character class body: opening quotes and brackets. */

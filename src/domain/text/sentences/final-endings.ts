@@ -5,28 +5,28 @@ import { matchesAt } from './match-at';
 
 /** Endings that are neither nouns nor connectives. */
 const CERTAIN_ENDINGS = [
-  'ㅂ니다 ㅂ니까 ㅂ시다 ㅂ시오 [가-힣]요 죠',
+  'ㅂ니다 ㅂ니까 ㅂ시다 ㅂ시오 [가-힣](?<!좋아)요 죠 ㅆ(?<!있)음',
   'ㅆ다 ㄴ다 [가-힣][이하]다 [없같좋싫싶많않]다 아니다 [렵쉽겁럽롭깝엽맙]다',
   // Chat spellings and dialects
-  '니당 ㅆ당 [어아해네세에예구게][용욤염] [어네세에]여 [어네세]유 [니심]더 니데이',
+  '니당 ㅆ당 [어아해네세에예구게][용욤염욧] [어네세에]여 [어네세]유 [이하겠]쥬 [니심]더 니데이',
 ];
 
 /** Endings that also close a clause inside a sentence: 무엇일까 한참 생각했다. */
 const LIKELY_ENDINGS = [
   '[거크쁘프르싸짜멀길들춥덥맵넓좁작높낮짧찮맞]다',
   'ㅆ(?<!있)어 ㅆ[네지냐니군] [하이좋없같많되]네 ㄹ까 구나 더라 더군 잖아 [거이니]야 [느으이하]냐',
-  '구먼 구만 [당랑]께 ㅆ[노능]교 ㅆ노 ㅆ데이 ㅆ슈 [수우]꽈 ㅆ수다',
+  '좋아요 [더드]라[고구] 구먼 구만 [당랑]께 ㅆ[노능]교 ㅆ노 ㅆ데이 ㅆ슈 [수우]꽈 ㅆ수다',
 ];
 
 /** The endings of notes and reviews: 배송 빨랐음. */
 const NOMINAL_ENDINGS = [
-  'ㅆ음 [없같좋싫싶많않찮]음 [가-힣]함 ^함 됨 아님 [거것중곳편집듯정]임 모름',
+  '[있없같좋싫싶많않찮맞먹받]음 [함됨줌봄옴] [해어아워]짐 [가-힣]임 아님 모름 [는은한인]듯',
 ];
 
 /** Endings that are as often a connective or part of a noun. */
 const POSSIBLE_ENDINGS = [
   '[가-힣]다 냐 시오 ㅆ[소나어] [는은인한던닌]가 [어아해하마]라 [하보가말두주내먹쓰이리]자 만나자',
-  '[없싶먹들늦싫]어 [좋않찮많같맞받높작알]아 [없하이좋되]지 ㄹ[게래걸] 거든',
+  '[없싶먹들늦싫]어 [좋않찮많같맞받높작알]아 [없하이좋되]지 ㄹ[게께래걸] 거든',
   '[해돼줘봐워져려겨쳐써뻐] [바나]빠 [아고]파 ㄹ[라러] ^[가와자사커마] [나어아라려][가와]',
 ];
 
@@ -38,6 +38,7 @@ const LOOK_ALIKES = [
   '[필중수개주소강동민담풍월화목금토일]요 ^고요 대중가요',
   '[가-힣]보다 ^보다 마다 바다 게다 에다 어쩌다 캐나다 사이다 베란다 [아어]젠다 우간다 르완다 ^혼다',
   '[포결명]함 [관물편지]함 [누친]구나 [위의통대인관비올피손]해 [우배고격]려',
+  '^봄 [돌새늦]봄 [게모책타레네담신선주위부직삭설]임',
 ];
 
 const FINAL_CONSONANTS = 'ㄱㄲㄳㄴㄵㄶㄷㄹㄺㄻㄼㄽㄾㄿㅀㅁㅂㅄㅅㅆㅇㅈㅊㅋㅌㅍㅎ';
@@ -77,10 +78,15 @@ const ENDINGS_BY_CONTEXT = {
 
 type EndingContext = keyof typeof ENDINGS_BY_CONTEXT;
 
-/** Character class body: the last syllables of the endings that need no mark after them. */
-export const UNMARKED_FINAL_SYLLABLES = [...CERTAIN_ENDINGS, ...LIKELY_ENDINGS, ...NOMINAL_ENDINGS]
-  .flatMap((suffixes) => suffixes.match(/[가-힣](?= |$)|[가-힣]+(?=\](?: |$))/g) ?? [])
-  .join('');
+const UNMARKED_ENDINGS = [...CERTAIN_ENDINGS, ...LIKELY_ENDINGS, ...NOMINAL_ENDINGS];
+
+/** A lookbehind for the endings that can close a sentence with no mark after them. */
+export const UNMARKED_ENDING = compileSuffixes(UNMARKED_ENDINGS);
+
+/** Character class body: the last syllables of `UNMARKED_ENDING`, a cheap first test for it. */
+export const UNMARKED_FINAL_SYLLABLES = UNMARKED_ENDINGS.flatMap(
+  (suffixes) => suffixes.match(/[가-힣](?= |$)|[가-힣]+(?=\](?: |$))/g) ?? [],
+).join('');
 
 /** Tests whether the word that ends at `wordEnd` has an ending that is final in `context`. */
 export function hasFinalEnding(text: string, wordEnd: number, context: EndingContext): boolean {

@@ -1,4 +1,4 @@
-import { BOUND_WORD, GOVERNING_WORD, QUOTING_VERB } from './continuations';
+import { BOUND_WORD, CONJUNCTION, GOVERNING_WORD, QUOTING_VERB } from './next-word';
 import { hasFinalEnding } from './final-endings';
 import { matchesAt } from './match-at';
 import { removeNotes } from './sentence-tail';
@@ -14,7 +14,7 @@ const QUESTION_OR_EXCLAMATION = /[!?！？]/;
 const SINGLE_PERIOD = /^ *[.。](?![.…])/;
 const CLOSING_QUOTE = /["'”’」』]/;
 const LAUGHTER_OR_TEARS = /[ㅋㅎㅠㅜ^]{2}/;
-const SENTENCE_START = /[가-힣A-Z\d“‘"'(「『]/y;
+const SENTENCE_START = /[가-힣A-Z\d“‘"'(「『<[*※]/y;
 const PUNCTUATED_LINE_END = /(?<=[^.][.?]["'”’)]?)/y;
 
 /** What precedes a period that ends no sentence. */
@@ -35,18 +35,20 @@ const ALTERNATING_ACTIONS =
   /(?<=[갔왔]다) [오온올와왔갔]|(?<=[^니]다) (?:[가-힣]{1,3}다(?:를| 하[고는며면다]| 했| 한다| 반복)|[떴껐폈놨뺐]|일어[나났]|놓[았는])/y;
 
 function isUnmarkedEnd(line: string, { wordEnd, nextStart }: Boundary): boolean {
-  const isPunctuated = matchesAt(PUNCTUATED_LINE_END, line, line.length);
+  const expectsMark =
+    matchesAt(PUNCTUATED_LINE_END, line, line.length) && !matchesAt(CONJUNCTION, line, nextStart);
   return (
-    hasFinalEnding(line, wordEnd, isPunctuated ? 'punctuatedLine' : 'unpunctuatedLine') &&
+    hasFinalEnding(line, wordEnd, expectsMark ? 'punctuatedLine' : 'unpunctuatedLine') &&
     !matchesAt(GOVERNING_WORD, line, nextStart) &&
     !matchesAt(ALTERNATING_ACTIONS, line, wordEnd)
   );
 }
 
-function isMarkedEnd(line: string, wordEnd: number, marks: string): boolean {
+function isMarkedEnd(line: string, { wordEnd, nextStart }: Boundary, marks: string): boolean {
   if (marks === '.') return !matchesAt(ABBREVIATION, line, wordEnd);
   if (SINGLE_PERIOD.test(marks) || QUESTION_OR_EXCLAMATION.test(marks)) return true;
   if (CLOSING_QUOTE.test(marks) || hasFinalEnding(line, wordEnd, 'beforeMark')) return true;
+  if (matchesAt(CONJUNCTION, line, nextStart)) return true;
   return LAUGHTER_OR_TEARS.test(marks) && !matchesAt(PARTICLE_OR_CONNECTIVE, line, wordEnd);
 }
 
@@ -65,5 +67,5 @@ export function isSentenceEnd(line: string, boundary: Boundary): boolean {
   if (matchesAt(BOUND_WORD, line, nextStart)) return false;
   if (marks === '' || marks === ')') return hasSpace && isUnmarkedEnd(line, boundary);
   if (marks !== '.' && matchesAt(QUOTING_VERB, line, nextStart)) return false;
-  return hasSpace ? isMarkedEnd(line, wordEnd, marks) : isUnspacedEnd(line, boundary, marks);
+  return hasSpace ? isMarkedEnd(line, boundary, marks) : isUnspacedEnd(line, boundary, marks);
 }

@@ -8,8 +8,8 @@ const EMOTICON =
   '[:;]-?[)D]|:\\((?!\\S)|\\^[_.0oㅁㅇ-]\\^|>[_.ㅁㅅ]?<|[-+ㅡㅠㅜT][_.ㅅ][-+ㅡㅠㅜT]|ㅡㅡ|ㄷㄷ+';
 const CLOSER = `[”’」』)\\]]|["'](?![가-힣\\w])`;
 
-/** A footnote or short aside that is attached, or that ends the line: 했다.[1], 했다. (웃음) */
-const NOTE = '\\[[^[\\]]{1,12}\\]|\\([^()]{1,30}\\)| \\([^()]{0,30}[^().!?다요]\\)$';
+/** A footnote or a short aside: 했다.[1], 했다. (웃음) */
+const NOTE = '\\[[^[\\]]{1,12}\\]|\\([^()]{1,30}\\)| \\([^()]{1,30}[^().!?\\d다요]\\)(?= |$)';
 
 /** A space belongs to the tail unless an ellipsis that opens the next sentence follows it. */
 const INNER_SPACE = ' {1,3}(?![.…]{1,6}[가-힣])';

@@ -7,7 +7,8 @@ import { findTailEnd, MARK_CHARACTERS } from './sentence-tail';
 
 /** One character at which a sentence may end or an enclosure may start. */
 const CANDIDATE = new RegExp(
-  `[${MARK_CHARACTERS}${OPENING_CHARACTERS}]|[${UNMARKED_FINAL_SYLLABLES}](?![가-힣"'”’」』\\]])`,
+  `[${MARK_CHARACTERS}${OPENING_CHARACTERS}${UNMARKED_FINAL_SYLLABLES}]` +
+    `(?:(?<![가-힣])|(?![가-힣"'”’」』\\]])${UNMARKED_ENDING.source})`,
   'g',
 );
 const SPACES = / +/y;
