@@ -2,6 +2,7 @@ import * as z from 'zod/mini';
 
 import { DRILL_TECHNIQUES } from '@/domain/drills/drill-technique';
 
+import { checkModelAnswerStyle } from './content-checks/check-model-answer-style';
 import { checkDrillFields } from './content-checks/check-drill-fields';
 import { checkDrillGrading } from './content-checks/check-drill-grading';
 import { checkDrillSequence } from './content-checks/check-drill-sequence';
@@ -20,7 +21,7 @@ const drills = files.flatMap((file) => file.drills);
 const errors = [
   ...files.flatMap((file) => [...file.errors, ...checkDrillSequence(file.technique, file.drills)]),
   ...drills.flatMap((drill) =>
-    [...checkDrillFields(drill), ...checkDrillGrading(drill)].map(
+    [...checkDrillFields(drill), ...checkDrillGrading(drill), ...checkModelAnswerStyle(drill)].map(
       (error) => `${drill.id}: ${error}`,
     ),
   ),

@@ -11,8 +11,8 @@ const LIGHT_PREDICATE = /^(?:입니다|이에요|예요|[하한했있]다|합니
 /** Keywords plus a light predicate are a sentence from this share of a reference answer's length. */
 const MIN_TERSE_ANSWER_RATIO = 0.7;
 
-/** One or more words that occur twice in a row, or one syllable four times in a row. */
-const REPETITION = /(?<!\S)([가-힣].*?) \1(?!\S)|([가-힣])\2{3}/g;
+/** Words of 2 or more characters twice in a row, or one syllable four times in a row. */
+const REPETITION = /(?<!\S)(\S.+?) \1(?!\S)|([가-힣])\2{3}/g;
 
 export function hasStrayJamo(answer: string): boolean {
   return JAMO.test(answer);
@@ -35,7 +35,9 @@ export function isKeywordList(drill: Drill, answer: string): boolean {
 
 /** Tests for an immediate repetition that no text of `drill` has, unlike 한 장 한 장. */
 export function hasRepetition(drill: Drill, answer: string): boolean {
-  const drillLetters = extractLetters([drill.source, ...getReferenceAnswers(drill)].join(' '));
+  const drillTexts = [drill.source, ...getReferenceAnswers(drill)].map(extractLetters);
   const repetitions = extractWords(answer).join(' ').match(REPETITION) ?? [];
-  return repetitions.some((repetition) => !drillLetters.includes(extractLetters(repetition)));
+  return repetitions
+    .map(extractLetters)
+    .some((repetition) => !drillTexts.some((text) => text.includes(repetition)));
 }
