@@ -1,6 +1,6 @@
 import type { Span } from '../span';
 import { OPENING_CHARACTERS, skipEmbeddedEnclosure } from './enclosures';
-import { UNMARKED_FINAL_SYLLABLES } from './final-endings';
+import { UNMARKED_ENDING, UNMARKED_FINAL_SYLLABLES } from './final-endings';
 import { isSentenceEnd } from './is-sentence-end';
 import { skipMatch } from './match-at';
 import { findTailEnd, MARK_CHARACTERS } from './sentence-tail';
