@@ -6,10 +6,10 @@ import { extractLetters, extractWords } from './extract-words';
 const JAMO = /[\u1100-\u11FF\u3131-\u318C]/;
 
 const BARE_ENDINGS = /^(?:이?다|요)*$/;
-const LIGHT_PREDICATE = /^(?:입니다|이에요|예요|[하한했있]다|합니다|했습니다|해요|했어요)$/;
+const LIGHT_PREDICATES = /^(?:[이한했있]?다|[입합]니다|했습니다|이에요|[예해]요|했어요)*$/;
 
-/** Keywords plus a light predicate are a sentence from this share of a reference answer's length. */
-const MIN_TERSE_ANSWER_RATIO = 0.7;
+/** Bare keywords plus a predicate are a sentence from this share of a reference answer's length. */
+const MIN_TERSE_ANSWER_RATIO = 0.75;
 
 /** Words of 2 or more characters twice in a row, or one syllable four times in a row. */
 const REPETITION = /(?<!\S)(\S.+?) \1(?!\S)|([가-힣])\2{3}/g;
@@ -18,19 +18,27 @@ export function hasStrayJamo(answer: string): boolean {
   return JAMO.test(answer);
 }
 
-/** Tests whether `answer` only lists the `mustContain` words of `drill`. */
-export function isKeywordList(drill: Drill, answer: string): boolean {
-  const letters = extractLetters(answer);
-  const remainder = drill.checks.mustContain
+function removeKeywords({ checks }: Drill, letters: string): string {
+  return checks.mustContain
     .flatMap(splitForms)
     .map(extractLetters)
     .sort((first, second) => second.length - first.length)
-    .reduce((text, keyword) => text.replaceAll(keyword, ''), letters);
+    .reduce((remainder, keyword) => remainder.replaceAll(keyword, ''), letters);
+}
+
+/** Tests whether `answer` only lists the `mustContain` words of `drill`. */
+export function isKeywordList(drill: Drill, answer: string): boolean {
+  const words = extractWords(answer);
+  const letters = words.join('');
+  const remainder = removeKeywords(drill, letters);
   if (BARE_ENDINGS.test(remainder)) return true;
 
   const referenceLengths = getReferenceAnswers(drill).map((text) => extractLetters(text).length);
-  const minLength = Math.min(...referenceLengths) * MIN_TERSE_ANSWER_RATIO;
-  return LIGHT_PREDICATE.test(remainder) && letters.length < minLength;
+  const isTerse = letters.length < Math.min(...referenceLengths) * MIN_TERSE_ANSWER_RATIO;
+  const remainderBeforePredicate = removeKeywords(drill, words.slice(0, -1).join(''));
+  return (
+    isTerse && (LIGHT_PREDICATES.test(remainder) || BARE_ENDINGS.test(remainderBeforePredicate))
+  );
 }
 
 /** Tests for an immediate repetition that no text of `drill` has, unlike 한 장 한 장. */

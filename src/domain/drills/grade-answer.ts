@@ -2,7 +2,7 @@ import { countCharacters } from '@/domain/text/count-characters';
 import { normalizeText } from '@/domain/text/normalize-text';
 import { splitSentences } from '@/domain/text/split-sentences';
 
-import { getDisplayPhrase, splitTerms } from './check-entry';
+import { getDisplayPhrase, splitForms, splitTerms } from './check-entry';
 import type { CheckResult } from './check-result';
 import { hasRepetition, hasStrayJamo, isKeywordList } from './detect-nonsense';
 import type { Drill } from './drill';
@@ -11,6 +11,9 @@ import { extractLetters } from './extract-words';
 import { containsTerm, countWordMatches, restoreSpaces } from './match-phrase';
 
 export const MAX_ANSWER_LENGTH = 500;
+
+/** Symbols or line breaks between two syllables, which would hide a phrase: 의.해. */
+const SYMBOLS_INSIDE_WORD = /(?<=[가-힣])[^\p{L}\p{N} ]+(?=[가-힣])/gu;
 
 export interface Grade {
   passed: boolean;
@@ -21,16 +24,24 @@ export interface Grade {
   checkResults: CheckResult[];
 }
 
+/** Names `term` by the form that `text` uses. */
+function getMatchedPhrase(term: string, text: string): string {
+  return getDisplayPhrase(
+    splitForms(term).find((form) => countWordMatches(text, form) > 0) ?? term,
+  );
+}
+
 function checkForbiddenEntry(entry: string, text: string): CheckResult {
   const terms = splitTerms(entry);
   const distinctTerms = [...new Set(terms)];
   if (distinctTerms.length > 1) {
     const passed = distinctTerms.some((term) => countWordMatches(text, term) === 0);
-    return { kind: 'mustNotCombine', phrases: distinctTerms.map(getDisplayPhrase), passed };
+    const phrases = distinctTerms.map((term) => getMatchedPhrase(term, text));
+    return { kind: 'mustNotCombine', phrases, passed };
   }
 
   const [term = entry] = terms;
-  const phrase = getDisplayPhrase(term);
+  const phrase = getMatchedPhrase(term, text);
   const maxCount = terms.length - 1;
   const passed = countWordMatches(text, term) <= maxCount;
   return maxCount === 0
@@ -39,10 +50,12 @@ function checkForbiddenEntry(entry: string, text: string): CheckResult {
 }
 
 function checkForbiddenPhrases({ source, checks }: Drill, answer: string): CheckResult[] {
-  const spacedAnswer = restoreSpaces(answer, source);
+  const spacedAnswer = restoreSpaces(answer.replace(SYMBOLS_INSIDE_WORD, ' '), source);
   return checks.mustNotContain.flatMap((entry) => {
     const result = checkForbiddenEntry(entry, spacedAnswer);
-    return result.passed && checkForbiddenEntry(entry, source).passed ? [] : [result];
+    if (!result.passed) return [result];
+    const sourceResult = checkForbiddenEntry(entry, source);
+    return sourceResult.passed ? [] : [{ ...sourceResult, passed: true }];
   });
 }
 

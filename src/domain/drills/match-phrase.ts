@@ -4,9 +4,9 @@ import { conjugateStem } from './conjugate-stem';
 const WORD_START = '(?<![가-힣])';
 const WORD_END = '(?![가-힣])';
 
-/** The syllables that endings and particles consist of. Any other syllable starts another word. */
+/** The syllables of endings, particles and the auxiliaries 있다 and 주다. Any other starts a new word. */
 const ENDING_SYLLABLES =
-  '[가거게겠고과구군기까나냐네는니다더던데도든라러려로록를만며면므서세셔셨습시신실십아았야어었에였요으은을음의이인있자잖죠지]*';
+  '[가거게겠고과구군기긴길까나냐네는니다답더던데도든라러려로록를만며면므서세셔셨습시신실십아았야어었에였오요으은을음의이인있자잖죠주준줄줍줘줬지진질]*';
 
 const PARTICLE =
   '(?:들|[이가은는을를의에도만과와로나서써요랑께]|으로|에게|한테|부터|까지|마다|보다|처럼|조차|밖에)';
@@ -62,9 +62,12 @@ export function countWordMatches(text: string, term: string): number {
   return text.match(new RegExp(formPatterns.join('|'), 'gi'))?.length ?? 0;
 }
 
+/** A run too long to be one word, in which any syllable may start a word. */
+const UNSPACED_RUN = /[가-힣]{11,}/g;
+
 /** Reinserts the spaces of `source` that `answer` omits, so that joined words hide no phrase. */
 export function restoreSpaces(answer: string, source: string): string {
-  let restoredAnswer = answer;
+  let restoredAnswer = answer.replace(UNSPACED_RUN, (run) => [...run].join(' '));
   for (const [, word, nextCharacter] of source.matchAll(/(\S+) (?=(\S))/g)) {
     restoredAnswer = restoredAnswer
       .split(`${word}${nextCharacter}`)
