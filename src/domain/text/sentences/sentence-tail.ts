@@ -9,7 +9,8 @@ const EMOTICON =
 const CLOSER = `[”’」』)\\]]|["'](?![가-힣\\w])`;
 
 /** A footnote or a short aside: 했다.[1], 했다. (웃음) */
-const NOTE = '\\[[^[\\]]{1,12}\\]|\\([^()]{1,30}\\)| \\([^()]{1,30}[^().!?\\d다요]\\)(?= |$)';
+const NOTE =
+  '\\[[^[\\]]{1,12}\\]|\\([^()]{1,30}\\)| \\([^()]{1,30}[^().!?\\d다요면만고서]\\)(?= |$)';
 
 /** A space belongs to the tail unless an ellipsis that opens the next sentence follows it. */
 const INNER_SPACE = ' {1,3}(?![.…]{1,6}[가-힣])';
