@@ -15,7 +15,7 @@ const SINGLE_PERIOD = /^ *[.。](?![.…])/;
 const CLOSING_QUOTE = /["'”’」』]/;
 const LAUGHTER_OR_TEARS = /[ㅋㅎㅠㅜ^]{2}/;
 const SENTENCE_START = /[가-힣A-Z\d“‘"'(「『<[*※]/y;
-const PUNCTUATED_LINE_END = /(?<=[^.][.?]["'”’)]?)/y;
+const PUNCTUATED_LINE_END = /(?<=[^.][.?,]['’)]?|["”])/y;
 
 /** What precedes a period that ends no sentence. */
 const ABBREVIATION = new RegExp(
