@@ -7,14 +7,46 @@ import {
 } from '@/domain/style/rule-file-schema';
 import type { StyleRule } from '@/domain/style/style-rule';
 
+import causatives from '../../content/style-rules/bureaucratic/causatives.json';
+import emptyVerbs from '../../content/style-rules/bureaucratic/empty-verbs.json';
+import honorifics from '../../content/style-rules/bureaucratic/honorifics.json';
+import legalWords from '../../content/style-rules/bureaucratic/legal-words.json';
 import notices from '../../content/style-rules/bureaucratic/notices.json';
+import officeWords from '../../content/style-rules/bureaucratic/office-words.json';
+import sinoVerbs from '../../content/style-rules/bureaucratic/sino-verbs.json';
 import fragments from '../../content/style-rules/fragments.json';
 import conjecture from '../../content/style-rules/hedge/conjecture.json';
+import doubleNegatives from '../../content/style-rules/hedge/double-negatives.json';
+import opinionFrames from '../../content/style-rules/hedge/opinion-frames.json';
+import softeners from '../../content/style-rules/hedge/softeners.json';
 import longSentence from '../../content/style-rules/long-sentence.json';
+import constructions from '../../content/style-rules/translationese/constructions.json';
+import idioms from '../../content/style-rules/translationese/idioms.json';
+import needlessWords from '../../content/style-rules/translationese/needless-words.json';
+import particles from '../../content/style-rules/translationese/particles.json';
 import passives from '../../content/style-rules/translationese/passives.json';
+import postpositions from '../../content/style-rules/translationese/postpositions.json';
 
 /** Of two rules of one category that match the same span, the earlier one raises the flag. */
-const RULE_FILES: readonly unknown[] = [passives, notices, conjecture];
+const RULE_FILES: readonly unknown[] = [
+  passives,
+  postpositions,
+  particles,
+  constructions,
+  idioms,
+  needlessWords,
+  causatives,
+  emptyVerbs,
+  sinoVerbs,
+  officeWords,
+  legalWords,
+  notices,
+  honorifics,
+  conjecture,
+  opinionFrames,
+  softeners,
+  doubleNegatives,
+];
 
 let styleRules: readonly StyleRule[] | undefined;
 

@@ -48,6 +48,8 @@ function getInfinitive(stem: string): string {
   }
   const { choseong, jungseong, jongseong } = splitLastSyllable(stem);
   if (jongseong !== '') return stem + (jungseong === 'ㅏ' || jungseong === 'ㅗ' ? '아' : '어');
+  // A compound vowel, such as ㅟ in 쉬다, comes as two jamo and does not contract.
+  if (jungseong.length > 1) return `${stem}어`;
   return stem.slice(0, -1) + combineCharacter(choseong, CONTRACTED_VOWELS[jungseong] ?? jungseong);
 }
 
