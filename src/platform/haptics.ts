@@ -1,0 +1,5 @@
+export type HapticEffect = 'success' | 'failure' | 'impact' | 'selection';
+
+export interface Haptics {
+  playEffect(effect: HapticEffect): void;
+}
