@@ -37,10 +37,11 @@ export function findReplacement(text: string, flag: Span, rule: StyleRule): Repl
   for (const line of splitNormalizedLines(text)) {
     for (const match of findMatches(line.text)) {
       const { start, end } = line.toOriginalSpan(match);
+      if (start !== flag.start || end !== flag.end) continue;
       const template = match.pattern.replacement;
-      if (start === flag.start && end === flag.end && template !== null) {
-        return { start, end, text: renderTemplate(template, match.groups) };
-      }
+      return template === null
+        ? null
+        : { start, end, text: renderTemplate(template, match.groups) };
     }
   }
   return null;
