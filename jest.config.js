@@ -1,0 +1,32 @@
+const { transform, transformIgnorePatterns } = require('jest-expo/jest-preset');
+
+const [allowlistPattern, ...otherIgnorePatterns] = transformIgnorePatterns;
+const babelTransform = transform['\\.[jt]sx?$'];
+const moduleNameMapper = { '^@/(.*)$': '<rootDir>/src/$1' };
+
+module.exports = {
+  // The first render of the route tree takes up to a minute with a cold transform cache.
+  testTimeout: 120_000,
+  projects: [
+    {
+      displayName: 'logic',
+      testMatch: ['<rootDir>/**/*.test.ts'],
+      testPathIgnorePatterns: ['/node_modules/', '<rootDir>/src/platform/native/'],
+      transform: { '\\.tsx?$': babelTransform },
+      moduleNameMapper,
+    },
+    {
+      displayName: 'app',
+      preset: 'jest-expo',
+      testMatch: ['<rootDir>/**/*.test.tsx', '<rootDir>/src/platform/native/**/*.test.ts'],
+      setupFilesAfterEnv: ['<rootDir>/test/support/setup-jest.js'],
+      resolver: 'react-native-worklets/jest/resolver.js',
+      transform: { '\\.mjs$': babelTransform },
+      transformIgnorePatterns: [
+        allowlistPattern.replace('(?!(', '(?!(lucide-react-native|@formatjs|'),
+        ...otherIgnorePatterns,
+      ],
+      moduleNameMapper,
+    },
+  ],
+};
