@@ -1,0 +1,16 @@
+import { DateTime } from 'luxon';
+
+import prompts from '../../content/prompts.json';
+
+export interface DailyPrompt {
+  subject: string;
+  question: string;
+}
+
+/** Returns the prompt for the local `date` (YYYY-MM-DD). Consecutive dates go through all prompts. */
+export function getDailyPrompt(date: string): DailyPrompt {
+  const dayNumber = DateTime.fromISO(date, { zone: 'utc' }).diff(DateTime.fromMillis(0)).as('days');
+  const prompt = prompts.at(dayNumber % prompts.length);
+  if (!prompt) throw new RangeError(`content/prompts.json has no prompt for date ${date}`);
+  return prompt;
+}

@@ -1,0 +1,28 @@
+import type { Genre } from '../genre';
+import type { LiteraryTextMetadata } from './literary-text';
+
+const OPENINGS_PER_PAGE = 4;
+
+/** Orders `texts` by their rank among their author's texts, so that neighbours differ in author. */
+function interleaveAuthors(texts: readonly LiteraryTextMetadata[]): LiteraryTextMetadata[] {
+  const getRank = (text: LiteraryTextMetadata): number =>
+    texts.filter(({ authorLabel }) => authorLabel === text.authorLabel).indexOf(text);
+  return [...texts].sort((left, right) => getRank(left) - getRank(right));
+}
+
+/** Returns one page of the texts of `genre`. Pages wrap around, so every page is full. */
+export function selectOpenings(
+  allTexts: readonly LiteraryTextMetadata[],
+  genre: Genre,
+  pageIndex: number,
+): { texts: LiteraryTextMetadata[]; hasOthers: boolean } {
+  const genreTexts = interleaveAuthors(allTexts.filter((text) => text.genre === genre));
+  const startIndex = (pageIndex * OPENINGS_PER_PAGE) % genreTexts.length;
+  return {
+    texts: [...genreTexts.slice(startIndex), ...genreTexts.slice(0, startIndex)].slice(
+      0,
+      OPENINGS_PER_PAGE,
+    ),
+    hasOthers: genreTexts.length > OPENINGS_PER_PAGE,
+  };
+}
