@@ -1,0 +1,34 @@
+import { eq, sql } from 'drizzle-orm';
+
+import type { Piece } from '@/domain/drafts/piece';
+import { fillSkeleton, type PieceContent, type SlotText } from '@/domain/drafts/piece-content';
+import { toSearchText } from '@/domain/text/search-text';
+
+import type { Connection } from './database';
+import { slotTexts } from './schema';
+
+export async function getPieceContent(
+  connection: Connection,
+  piece: Pick<Piece, 'id' | 'genre' | 'title'>,
+): Promise<PieceContent> {
+  const storedSlots = await connection
+    .select({ slotKey: slotTexts.slotKey, text: slotTexts.text })
+    .from(slotTexts)
+    .where(eq(slotTexts.pieceId, piece.id));
+  return { title: piece.title, slots: fillSkeleton(piece.genre, storedSlots) };
+}
+
+export async function upsertSlotTexts(
+  connection: Connection,
+  pieceId: string,
+  slots: readonly SlotText[],
+): Promise<void> {
+  if (slots.length === 0) return;
+  await connection
+    .insert(slotTexts)
+    .values(slots.map((slot) => ({ pieceId, ...slot, searchText: toSearchText(slot.text) })))
+    .onConflictDoUpdate({
+      target: [slotTexts.pieceId, slotTexts.slotKey],
+      set: { text: sql`excluded.text`, searchText: sql`excluded.search_text` },
+    });
+}
