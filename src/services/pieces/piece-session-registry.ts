@@ -1,0 +1,74 @@
+import type { ServiceContext } from '../service-context';
+import { type CloseOutcome, closePiece } from './close-piece';
+import { loadPieceSession, type PieceSession } from './piece-session';
+
+export interface PieceSessionRegistry {
+  /** Returns the piece's shared session, or `null` if it is gone. Pair each session with `release`. */
+  acquire(pieceId: string): Promise<PieceSession | null>;
+  /**
+   * Saves, and closes the piece when no other screen holds it. If the save fails, this rejects and
+   * the session stays registered with its unsaved text.
+   */
+  release(session: PieceSession): Promise<CloseOutcome>;
+  /** Saves every session. Rejects when a save fails. */
+  flushAll(): Promise<void>;
+  /** Drops every session together with its unsaved text. */
+  discardAll(): void;
+}
+
+interface RegistryEntry {
+  session: PieceSession;
+  referenceCount: number;
+}
+
+/** An entry that no screen holds and that has nothing to save may be older than the database. */
+function isInUse({ session, referenceCount }: RegistryEntry): boolean {
+  return referenceCount > 0 || session.store.getState().saveStatus !== 'saved';
+}
+
+export function createPieceSessionRegistry(context: ServiceContext): PieceSessionRegistry {
+  const entries = new Map<string, RegistryEntry>();
+
+  function retainSession(pieceId: string): PieceSession | null {
+    const entry = entries.get(pieceId);
+    if (!entry || !isInUse(entry)) return null;
+    entry.referenceCount += 1;
+    return entry.session;
+  }
+
+  function registerSession(session: PieceSession): PieceSession {
+    entries.set(session.piece.id, { session, referenceCount: 1 });
+    return session;
+  }
+
+  return {
+    async acquire(pieceId) {
+      const openSession = retainSession(pieceId);
+      if (openSession) return openSession;
+      const loadedSession = await loadPieceSession(context, pieceId);
+      if (!loadedSession) return null;
+      // A concurrent call may have registered the piece during the load.
+      return retainSession(pieceId) ?? registerSession(loadedSession);
+    },
+    async release(session) {
+      const pieceId = session.piece.id;
+      const entry = entries.get(pieceId);
+      if (entry?.session !== session) return 'unchanged';
+      try {
+        await session.flush();
+      } finally {
+        entry.referenceCount -= 1;
+      }
+      if (isInUse(entry)) return 'unchanged';
+      entries.delete(pieceId);
+      return closePiece(context, pieceId);
+    },
+    async flushAll() {
+      await Promise.all(Array.from(entries.values(), ({ session }) => session.flush()));
+    },
+    discardAll() {
+      entries.forEach(({ session }) => session.cancelPendingSave());
+      entries.clear();
+    },
+  };
+}

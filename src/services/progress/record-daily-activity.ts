@@ -1,0 +1,15 @@
+import { addActivity, type DailyActivity } from '@/domain/progress/daily-log';
+import { getDailyLog, upsertDailyLog } from '@/storage/daily-log-repository';
+import type { Connection } from '@/storage/database';
+import { getSettings } from '@/storage/settings-repository';
+
+/** Adds `activity` to the log of the local `date` and evaluates the current goal against it. */
+export async function recordDailyActivity(
+  connection: Connection,
+  date: string,
+  activity: DailyActivity,
+): Promise<void> {
+  const log = await getDailyLog(connection, date);
+  const { dailyGoal } = await getSettings(connection);
+  await upsertDailyLog(connection, addActivity(log, activity, dailyGoal));
+}
