@@ -1,0 +1,3 @@
+import { defineCatalog } from '../define-catalog';
+
+export const drillCatalog = defineCatalog({ en: {}, ko: {} });

@@ -1,0 +1,3 @@
+import { defineCatalog } from '../define-catalog';
+
+export const readCatalog = defineCatalog({ en: {}, ko: {} });

@@ -1,0 +1,39 @@
+import { defineCatalog } from '../define-catalog';
+
+export const shellCatalog = defineCatalog({
+  en: {
+    tabs: { write: 'Write', works: 'Works', read: 'Read', drill: 'Drill', growth: 'Growth' },
+    openFailed: {
+      title: 'Your writing could not be opened',
+      description:
+        'Nothing was erased. Free some storage and try again. Do not uninstall the app, since that deletes your writing.',
+    },
+    newerSchema: {
+      title: 'Please update the app',
+      description:
+        'A newer version saved your writing. It is all still here, and opens after the update.',
+    },
+    renderFailed: {
+      title: 'This screen stopped working',
+      description: 'Your saved writing is safe. Carry on from the first screen.',
+      action: 'Start again',
+    },
+  },
+  ko: {
+    tabs: { write: '쓰기', works: '서재', read: '읽기', drill: '훈련', growth: '성장' },
+    openFailed: {
+      title: '원고를 열지 못했어요',
+      description:
+        '지운 글은 없어요. 저장 공간을 비우고 다시 해 보세요. 앱을 지우면 원고도 함께 사라지니 그대로 두세요.',
+    },
+    newerSchema: {
+      title: '앱을 업데이트해 주세요',
+      description: '새 버전에서 저장한 원고예요. 글은 그대로 있고, 업데이트하면 열려요.',
+    },
+    renderFailed: {
+      title: '화면이 잠시 멈췄어요',
+      description: '저장한 글은 그대로 있어요. 처음 화면에서 이어 가세요.',
+      action: '처음 화면으로',
+    },
+  },
+});

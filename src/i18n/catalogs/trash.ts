@@ -1,0 +1,3 @@
+import { defineCatalog } from '../define-catalog';
+
+export const trashCatalog = defineCatalog({ en: {}, ko: {} });

@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+
+import { ListRow, type ListRowProps } from './list-row';
+import { Sheet } from './sheet';
+
+export interface MenuItem extends Pick<
+  ListRowProps,
+  'label' | 'description' | 'icon' | 'isDestructive' | 'disabled'
+> {
+  onSelect: () => void;
+}
+
+interface MenuSheetProps {
+  title?: string;
+  /** A `false` entry is skipped. */
+  items: readonly (MenuItem | false)[];
+  onClose: () => void;
+}
+
+/** A sheet of actions. Selecting one calls `onClose` and then its `onSelect`. */
+export function MenuSheet({ title, items, onClose }: MenuSheetProps): ReactNode {
+  return (
+    <Sheet title={title} onClose={onClose}>
+      {items
+        .filter((item) => item !== false)
+        .map(({ onSelect, ...rowProps }, index) => (
+          <ListRow
+            key={index}
+            {...rowProps}
+            onPress={() => {
+              onClose();
+              onSelect();
+            }}
+          />
+        ))}
+    </Sheet>
+  );
+}

@@ -1,0 +1,101 @@
+import { createContext, type ReactNode, use, useEffect, useState } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import Animated, { FadeInUp } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { STACK_HEADER_HEIGHT } from './stack-header';
+import { Text } from './text';
+import { MOTION_DURATION_MS, RADII, SCREEN_MARGIN, SHADOWS } from './theme';
+import { createThemedStyles } from './theme-context';
+import { Touchable } from './touchable';
+
+const MESSAGE_DURATION_MS = 4000;
+const ACTION_DURATION_MS = 8000;
+
+interface Toast {
+  message: string;
+  action?: { label: string; onPress: () => void };
+}
+
+const ShowToastContext = createContext<(toast: Toast) => void>(() => undefined);
+
+/** Returns a function that shows a brief message. A toast outlives its screen and replaces the last. */
+export function useShowToast(): (toast: Toast) => void {
+  return use(ShowToastContext);
+}
+
+export function ToastProvider({ children }: { children: ReactNode }): ReactNode {
+  const [toast, setToast] = useState<Toast | null>(null);
+
+  useEffect(() => {
+    if (!toast) return;
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const timer = setTimeout(
+      () => setToast(null),
+      toast.action ? ACTION_DURATION_MS : MESSAGE_DURATION_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  return (
+    <ShowToastContext value={setToast}>
+      {children}
+      {toast && <ToastView toast={toast} onDismiss={() => setToast(null)} />}
+    </ShowToastContext>
+  );
+}
+
+/** Sits below the header, where it covers no keyboard, sheet or primary action. */
+function ToastView({
+  toast: { message, action },
+  onDismiss,
+}: {
+  toast: Toast;
+  onDismiss: () => void;
+}): ReactNode {
+  const styles = useStyles();
+  const { top } = useSafeAreaInsets();
+
+  function runAction(): void {
+    onDismiss();
+    action?.onPress();
+  }
+
+  return (
+    <View style={[styles.layer, { top: top + STACK_HEADER_HEIGHT + 8 }]}>
+      <Animated.View entering={FadeInUp.duration(MOTION_DURATION_MS)} style={styles.toast}>
+        <Touchable role="alert" onPress={onDismiss} style={styles.message}>
+          <Text color="background">{message}</Text>
+        </Touchable>
+        {action && (
+          <Touchable onPress={runAction} style={styles.action}>
+            <Text variant="label" color="background" style={styles.actionLabel}>
+              {action.label}
+            </Text>
+          </Touchable>
+        )}
+      </Animated.View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  layer: {
+    position: 'absolute',
+    left: SCREEN_MARGIN,
+    right: SCREEN_MARGIN,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  toast: {
+    flexDirection: 'row',
+    width: '100%',
+    maxWidth: 440,
+    borderRadius: RADII.button,
+    backgroundColor: colors.textPrimary,
+    boxShadow: SHADOWS.raised,
+  },
+  message: { flex: 1, justifyContent: 'center', paddingHorizontal: 16, paddingVertical: 13 },
+  action: { justifyContent: 'center', maxWidth: '45%', paddingRight: 16, paddingLeft: 4 },
+  actionLabel: { textDecorationLine: 'underline' },
+}));
