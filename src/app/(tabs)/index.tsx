@@ -1,0 +1,1 @@
+export { WriteHomeScreen as default } from '@/features/write/write-home-screen';

@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { formatPieceText } from '@/domain/drafts/piece-text';
+import type { PieceSession } from '@/services/pieces/piece-session';
+import { Notice } from '@/ui/notice';
+import { SCREEN_MARGIN } from '@/ui/theme';
+
+import { useTextActions } from './use-text-actions';
+
+/** Offers Retry and Copy while the session's latest save has failed. */
+export function SaveFailureNotice({ session }: { session: PieceSession }): ReactNode {
+  const { t } = useTranslation();
+  const { copyText } = useTextActions();
+  const hasFailed = useStore(session.store, (state) => state.saveStatus === 'failed');
+  if (!hasFailed) return null;
+
+  const actions = [
+    {
+      label: t('common.piece.copy'),
+      onPress: () => copyText(formatPieceText(session.store.getState().content)),
+    },
+    { label: t('common.retry'), onPress: () => void session.flush() },
+  ];
+  return (
+    <View style={styles.container}>
+      <Notice tone="error" message={t('common.piece.saveFailed')} actions={actions} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: 8 },
+});
