@@ -1,0 +1,58 @@
+import { test } from '../support/preview-test';
+
+test('captures a fresh install and a new essay', async ({ page, preview, t }) => {
+  await preview.open('/');
+  await preview.captureScreen('write-empty');
+  await preview.pressButton(t('write.newDraft'));
+  await preview.captureScreen('write-genre-picker');
+  await preview.pressButton(t('common.genre.essay'));
+  await preview.captureScreen('editor-empty');
+  await page
+    .getByRole('button', { name: t('editor.showExample') })
+    .first()
+    .click();
+  await preview.captureScreen('editor-example');
+  await preview.pressButton(t('common.closeSheet'));
+  await page
+    .getByRole('button', { name: t('editor.openings.title') })
+    .first()
+    .click();
+  await preview.captureScreen('editor-openings');
+});
+
+test('captures drafts and a failed save', async ({ page, preview, t }) => {
+  await preview.open('/?sample=usual');
+  await preview.captureScreen('write-drafts');
+  await preview.pressButton(/^아버지의 자전거,/);
+  await preview.captureScreen('editor-essay');
+  await preview.setStandInState('disk', 'full');
+  await page.keyboard.insertText(' 바람이 불었다.');
+  await page.getByText(t('common.piece.saveFailed')).waitFor();
+  await preview.captureScreen('editor-save-failed');
+  await preview.setStandInState('disk', 'working');
+  await preview.pressButton(t('common.more'));
+  await preview.captureScreen('editor-menu');
+  await preview.pressButton(t('editor.deletePiece'));
+  await preview.captureScreen('write-deleted');
+});
+
+test('captures very long drafts', async ({ page, preview }) => {
+  await preview.open('/?sample=long');
+  await preview.captureScreen('write-long');
+  await page
+    .getByRole('button', { name: /^비가 그치고/ })
+    .first()
+    .click();
+  await preview.captureScreen('editor-long');
+});
+
+test('captures the failure screens', async ({ preview, t }) => {
+  await preview.open('/piece/missing?disk=unreadable');
+  await preview.captureScreen('startup-failed');
+  await preview.setStandInState('disk', 'working');
+  await preview.pressButton(t('common.retry'));
+  await preview.captureScreen('not-found');
+  await preview.setStandInState('disk', 'unreadable');
+  await preview.pressButton(t('common.notFound.action'));
+  await preview.captureScreen('write-load-failed');
+});

@@ -1,0 +1,34 @@
+import { defineConfig } from '@playwright/test';
+
+import { getChromiumLaunchOptions } from './scripts/chromium';
+
+const PREVIEW_URL = 'http://localhost:8081';
+
+export default defineConfig({
+  // The first page load waits for Metro to build the bundle.
+  timeout: 300_000,
+  expect: { timeout: 20_000 },
+  fullyParallel: true,
+  workers: 2,
+  forbidOnly: true,
+  reporter: 'list',
+  use: {
+    actionTimeout: 20_000,
+    baseURL: PREVIEW_URL,
+    launchOptions: getChromiumLaunchOptions(),
+    locale: 'ko-KR',
+    timezoneId: 'Asia/Seoul',
+    viewport: { width: 390, height: 844 },
+  },
+  projects: [
+    { name: 'flows', testDir: 'e2e/flows' },
+    { name: 'screenshots-ko', testDir: 'e2e/screenshots' },
+    { name: 'screenshots-en', testDir: 'e2e/screenshots', use: { locale: 'en-US' } },
+  ],
+  webServer: {
+    command: 'npm run dev',
+    url: PREVIEW_URL,
+    reuseExistingServer: !process.env.CI,
+    timeout: 300_000,
+  },
+});
