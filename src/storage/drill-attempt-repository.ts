@@ -1,0 +1,86 @@
+import { and, desc, eq, max, type SQL, sql, sum } from 'drizzle-orm';
+
+import type { AttemptTimes } from '@/domain/drills/drill-history';
+import type { DrillTechnique } from '@/domain/drills/drill-technique';
+
+import type { Connection } from './database';
+import { IS_LISTED_PIECE } from './piece-repository';
+import { drillAttempts, flagCounts, pieces } from './schema';
+
+export async function insertDrillAttempt(
+  connection: Connection,
+  attempt: typeof drillAttempts.$inferInsert,
+): Promise<void> {
+  await connection.insert(drillAttempts).values(attempt);
+}
+
+export async function hasPassedOnDate(
+  connection: Connection,
+  drillId: string,
+  localDate: string,
+): Promise<boolean> {
+  const attempts = await connection
+    .select({ id: drillAttempts.id })
+    .from(drillAttempts)
+    .where(
+      and(
+        eq(drillAttempts.drillId, drillId),
+        eq(drillAttempts.passed, true),
+        eq(drillAttempts.localDate, localDate),
+      ),
+    )
+    .limit(1);
+  return attempts.length > 0;
+}
+
+/** Seeks the index twice for each of `drillIds`. GROUP BY would scan every attempt. */
+export async function getAttemptTimesByDrill(
+  connection: Connection,
+  drillIds: readonly string[],
+): Promise<Map<string, AttemptTimes>> {
+  const requestedId = sql<string>`requested_ids.value`;
+
+  function selectLatestTime(passed: boolean): SQL<string | null> {
+    return sql`${connection
+      .select({ at: max(drillAttempts.at) })
+      .from(drillAttempts)
+      .where(and(eq(drillAttempts.drillId, requestedId), eq(drillAttempts.passed, passed)))}`;
+  }
+
+  const rows = await connection
+    .select({
+      drillId: requestedId,
+      lastPassedAt: selectLatestTime(true),
+      lastFailedAt: selectLatestTime(false),
+    })
+    .from(sql`json_each(${JSON.stringify(drillIds)}) as requested_ids`);
+  return new Map(rows.map(({ drillId, ...attemptTimes }) => [drillId, attemptTimes]));
+}
+
+/** Lists the `passed` values of the latest `attemptCount` attempts of `technique`. */
+export async function listLatestOutcomes(
+  connection: Connection,
+  technique: DrillTechnique,
+  attemptCount: number,
+): Promise<boolean[]> {
+  const attempts = await connection
+    .select({ passed: drillAttempts.passed })
+    .from(drillAttempts)
+    .where(eq(drillAttempts.technique, technique))
+    .orderBy(desc(drillAttempts.at))
+    .limit(attemptCount);
+  return attempts.map(({ passed }) => passed);
+}
+
+/** Sums the flag counts that Revise stored for listed pieces. */
+export async function sumFlagCountsByTechnique(
+  connection: Connection,
+): Promise<Map<DrillTechnique, number>> {
+  const rows = await connection
+    .select({ technique: flagCounts.technique, total: sum(flagCounts.flagCount).mapWith(Number) })
+    .from(flagCounts)
+    .innerJoin(pieces, eq(pieces.id, flagCounts.pieceId))
+    .where(IS_LISTED_PIECE)
+    .groupBy(flagCounts.technique);
+  return new Map(rows.map(({ technique, total }) => [technique, total]));
+}
