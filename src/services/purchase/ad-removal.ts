@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { toTimestamp } from '@/domain/time';
 import type { Purchase } from '@/platform/billing';
 import { getSettings } from '@/storage/settings-repository';
 
@@ -51,7 +52,7 @@ export function startAdRemoval(context: ServiceContext): AdRemoval {
   function storeAdFree(adFree: boolean): Promise<void> {
     return changeSettings(context, {
       adFree,
-      lastPurchaseCheck: context.clock.getNow().toUTC().toISO(),
+      lastPurchaseCheck: toTimestamp(context.clock.getNow()),
     });
   }
 
@@ -96,7 +97,9 @@ export function startAdRemoval(context: ServiceContext): AdRemoval {
   ): Promise<void> {
     if (hasStatus('buying', 'restoring')) return;
     setStatus(status);
-    setStatus(await request().catch((): AdRemovalStatus => 'unreachable'));
+    const outcome = await request().catch((): AdRemovalStatus => 'unreachable');
+    // A purchase that arrived during the request takes precedence over the request's failure.
+    if (!hasStatus('purchased')) setStatus(outcome);
   }
 
   /** Applies what changed in the store while the app was not in the foreground. */
