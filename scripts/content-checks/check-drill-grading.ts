@@ -23,6 +23,7 @@ function listInvalidAnswers({ source, modelAnswer, checks }: Drill): string[] {
     keywords,
     `${keywords}.`,
     `${keywords}다.`,
+    modelAnswer.replace(/ \S+$/, ''),
     `${modelAnswer} ㅁㄴㅇ`,
     `${modelAnswer} ${modelAnswer}`,
   ];

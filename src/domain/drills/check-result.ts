@@ -13,8 +13,10 @@ type Check =
   /** The answer changes the source by more than spaces, punctuation and words around it. */
   | { kind: 'rewritesSource' }
   | { kind: 'noStrayJamo' }
-  /** The answer has a sentence-final ending and is more than a list of keywords. */
+  /** The answer has a sentence-final ending, and is neither truncated nor a list of keywords. */
   | { kind: 'completeSentence' }
+  /** Apart from the keywords, the answer shares wording with the source or a reference answer. */
+  | { kind: 'keepsContent' }
   /** No word or phrase occurs twice in a row. */
   | { kind: 'noRepetition' };
 

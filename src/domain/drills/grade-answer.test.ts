@@ -1,6 +1,6 @@
 import { createDrill } from '../../../test/support/create-drill';
 import type { Drill } from './drill';
-import { gradeAnswer, MAX_ANSWER_LENGTH } from './grade-answer';
+import { countCompleteSentences, gradeAnswer, MAX_ANSWER_LENGTH } from './grade-answer';
 
 function getFailedChecks(drill: Drill, answer: string) {
   return gradeAnswer(drill, answer).checkResults.filter(({ passed }) => !passed);
@@ -16,6 +16,12 @@ describe('a passive sentence', () => {
     '김 대리가 보고서를 썼어',
     '김 대리가 보고서를 준비해.',
     '김 대리가 보고서를 썼나 보다.',
+    '보고서를 쓴 사람은 김 대리야',
+    '김 대리, 보고서를 써 둬',
+    '김 대리와 보고서를 고치자.',
+    '보고서에서 김 대리의 몫은 80%다.',
+    '대리님 혼자 밤새워 보고서를 완성하셨죠.',
+    '보고서, 대리 혼자 작성했습니다.',
     '김 대리가 보고서를 썼다.'.normalize('NFD'),
     ' 김\u00A0대리가 보고\u200B서를 썼다.\r\n',
   ])('passes %j', (answer) => {
@@ -36,6 +42,10 @@ describe('a passive sentence', () => {
     ['completeSentence', '김 대리가 보고서를 작성함'],
     ['completeSentence', '김 대리가 보고서를 썼음'],
     ['completeSentence', '김 대리의 보고서 작성 필요'],
+    ['completeSentence', '김 대리가 보고서를 작성해야'],
+    ['completeSentence', '김 대리가 보고서 담당자'],
+    ['completeSentence', '보고서입니다. 대리입니다.'],
+    ['keepsContent', '보고서 대리 오늘 날씨가 참 좋습니다.'],
     ['noRepetition', '김 대리가 보고서를 썼다 썼다.'],
     ['mustContain', '김 대리가 어제 다 썼다.'],
     ['mustNotContain', '이보고서는김대리에의해작성됐어요'],
@@ -117,8 +127,33 @@ test.each([
   expect(gradeAnswer(drill, answer).passed).toBe(expected);
 });
 
+describe('a model answer that ends with an auxiliary verb', () => {
+  const drill = createDrill({ modelAnswer: '김 대리가 보고서를 작성해 주었다.' });
+
+  test('fails the model answer without the auxiliary verb', () => {
+    expect(getFailedChecks(drill, '김 대리가 보고서를 작성해')).toEqual([
+      { kind: 'completeSentence', passed: false },
+    ]);
+  });
+
+  test('passes the same words with a period', () => {
+    expect(gradeAnswer(drill, '김 대리가 보고서를 작성해.').passed).toBe(true);
+  });
+});
+
+test('fails a long answer that shares only its keywords with the drill', () => {
+  const answer =
+    '보고서가 바나나를 먹고 구름 위에서 낮잠을 자는 동안 대리는 코끼리와 함께 신나게 춤을 춘다.';
+
+  expect(getFailedChecks(createDrill(), answer)).toEqual([{ kind: 'keepsContent', passed: false }]);
+});
+
 test('allows a repetition that the source has', () => {
   const drill = createDrill({ source: '보고서는 대리에 의해 한 장 한 장 작성되었다.' });
 
   expect(gradeAnswer(drill, '대리가 보고서를 한 장 한 장 썼다.').passed).toBe(true);
+});
+
+test('counts the sentences of an answer in NFD', () => {
+  expect(countCompleteSentences('대리가 왔다. 보고서를 썼다.'.normalize('NFD'))).toBe(2);
 });

@@ -4,7 +4,13 @@ import { splitSentences } from '@/domain/text/split-sentences';
 
 import { getDisplayPhrase, splitForms, splitTerms } from './check-entry';
 import type { CheckResult } from './check-result';
-import { hasRepetition, hasStrayJamo, isKeywordList } from './detect-nonsense';
+import {
+  hasRepetition,
+  hasStrayJamo,
+  hasUnrelatedContent,
+  isKeywordList,
+  isTruncated,
+} from './detect-nonsense';
 import type { Drill } from './drill';
 import { endsAsSentence } from './ends-as-sentence';
 import { extractLetters } from './extract-words';
@@ -72,19 +78,27 @@ function checkLength(limit: number, answer: string): CheckResult {
   return { kind: 'maxLength', limit, actual, passed: actual <= limit };
 }
 
-/** A period after a connective (비가 왔고.) does not make a sentence. */
+/** Counts the sentences of `answer` as typed. A period after a connective (비가 왔고.) makes none. */
+export function countCompleteSentences(answer: string): number {
+  const text = normalizeText(answer);
+  const sentences = splitSentences(text).map(({ start, end }) => text.slice(start, end));
+  return sentences.filter(endsAsSentence).length;
+}
+
 function checkSentenceCount(limit: number, answer: string): CheckResult {
-  const sentences = splitSentences(answer).map(({ start, end }) => answer.slice(start, end));
-  const actual = sentences.filter(endsAsSentence).length;
+  const actual = countCompleteSentences(answer);
   return { kind: 'minSentences', limit, actual, passed: actual >= limit };
 }
 
 function findGeneralFailures(drill: Drill, answer: string): CheckResult[] {
   const containsSource = extractLetters(answer).includes(extractLetters(drill.source));
+  const isComplete =
+    endsAsSentence(answer) && !isTruncated(drill, answer) && !isKeywordList(drill, answer);
   const results: CheckResult[] = [
     { kind: 'rewritesSource', passed: !containsSource },
     { kind: 'noStrayJamo', passed: !hasStrayJamo(answer) },
-    { kind: 'completeSentence', passed: endsAsSentence(answer) && !isKeywordList(drill, answer) },
+    { kind: 'completeSentence', passed: isComplete },
+    { kind: 'keepsContent', passed: !hasUnrelatedContent(drill, answer) },
     { kind: 'noRepetition', passed: !hasRepetition(drill, answer) },
   ];
   return results.filter(({ passed }) => !passed);
