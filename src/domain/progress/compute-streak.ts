@@ -1,13 +1,12 @@
-const DAY_MS = 86_400_000;
+import { toDayNumber } from './day-number';
 
 /**
  * Counts the consecutive dates in `goalMetDates` that end at `today`, or at the day before while
  * today's goal is not met. A met date after `today`, left by travel to the west, continues the streak.
  */
 export function computeStreak(goalMetDates: readonly string[], today: string): number {
-  // A YYYY-MM-DD string parses as UTC, where every day has the same length.
-  const metDays = new Set(goalMetDates.map((date) => Date.parse(date) / DAY_MS));
-  const currentDay = Date.parse(today) / DAY_MS;
+  const metDays = new Set(goalMetDates.map(toDayNumber));
+  const currentDay = toDayNumber(today);
   const lastDay = [currentDay + 1, currentDay, currentDay - 1].find((day) => metDays.has(day));
   if (lastDay === undefined) return 0;
 

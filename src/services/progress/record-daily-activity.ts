@@ -1,4 +1,4 @@
-import { addActivity, type DailyActivity } from '@/domain/progress/daily-log';
+import { addActivity, countActivity, type DailyActivity } from '@/domain/progress/daily-log';
 import { getDailyLog, upsertDailyLog } from '@/storage/daily-log-repository';
 import type { Connection } from '@/storage/database';
 import { getSettings } from '@/storage/settings-repository';
@@ -9,7 +9,7 @@ export async function recordDailyActivity(
   date: string,
   activity: DailyActivity,
 ): Promise<void> {
-  const log = await getDailyLog(connection, date);
   const { dailyGoal } = await getSettings(connection);
-  await upsertDailyLog(connection, addActivity(log, activity, dailyGoal));
+  const log = addActivity(await getDailyLog(connection, date), activity, dailyGoal);
+  if (countActivity(log) > 0) await upsertDailyLog(connection, log);
 }

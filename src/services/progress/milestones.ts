@@ -1,0 +1,39 @@
+import { getWriterTitle, type WriterTitle } from '@/domain/progress/writer-title';
+import type { Connection } from '@/storage/database';
+import { getSettings, updateSettings } from '@/storage/settings-repository';
+
+import { loadGrowth } from './load-growth';
+
+/** What the writer has reached and has not been told of. At least one field is set. */
+export interface Milestone {
+  metGoal: { date: string; streak: number } | null;
+  earnedTitle: WriterTitle | null;
+}
+
+export async function findMilestone(
+  connection: Connection,
+  today: string,
+): Promise<Milestone | null> {
+  const { acknowledgedGoalDate, acknowledgedTitleThreshold } = await getSettings(connection);
+  const { pointCount, streak, todayLog } = await loadGrowth(connection, today);
+  const title = getWriterTitle(pointCount);
+  // Travel to the west can return to a date before `acknowledgedGoalDate`.
+  const isGoalNew =
+    todayLog.goalMet && (acknowledgedGoalDate === null || acknowledgedGoalDate < today);
+  const isTitleNew = title.threshold > acknowledgedTitleThreshold;
+  if (!isGoalNew && !isTitleNew) return null;
+  return {
+    metGoal: isGoalNew ? { date: today, streak } : null,
+    earnedTitle: isTitleNew ? title : null,
+  };
+}
+
+export function acknowledgeMilestone(
+  connection: Connection,
+  { metGoal, earnedTitle }: Milestone,
+): Promise<void> {
+  return updateSettings(connection, {
+    ...(metGoal && { acknowledgedGoalDate: metGoal.date }),
+    ...(earnedTitle && { acknowledgedTitleThreshold: earnedTitle.threshold }),
+  });
+}
