@@ -6,22 +6,29 @@ import { RADII } from './theme';
 import { createThemedStyles } from './theme-context';
 import { Touchable } from './touchable';
 
-interface SegmentedControlProps<Option extends string> {
+const SEGMENT_INSET = 4;
+
+export interface SegmentedControlProps<Option extends string | number> {
   label: string;
   options: readonly Option[];
   value: Option;
+  /** The most segments in a row. Large text wraps sooner. */
+  columnCount?: number;
   getOptionLabel: (option: Option) => string;
   onChange: (option: Option) => void;
 }
 
-export function SegmentedControl<Option extends string>({
+export function SegmentedControl<Option extends string | number>({
   label,
   options,
   value,
+  columnCount = options.length,
   getOptionLabel,
   onChange,
 }: SegmentedControlProps<Option>): ReactNode {
   const styles = useStyles();
+  // Rounded down, so that a rounding error cannot wrap the last segment of a row.
+  const minWidth = `${Math.floor(99 / columnCount)}%` as const;
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
       {options.map((option) => (
@@ -30,15 +37,18 @@ export function SegmentedControl<Option extends string>({
           role="radio"
           aria-checked={option === value}
           onPress={() => onChange(option)}
-          style={[styles.segment, option === value && styles.selectedSegment]}
+          style={[styles.target, { minWidth }]}
         >
-          <Text
-            variant="captionStrong"
-            color={option === value ? 'background' : 'textSecondary'}
-            align="center"
-          >
-            {getOptionLabel(option)}
-          </Text>
+          <View style={[styles.segment, option === value && styles.selectedSegment]}>
+            <Text
+              variant="captionStrong"
+              scale={1.08}
+              color={option === value ? 'background' : 'textSecondary'}
+              align="center"
+            >
+              {getOptionLabel(option)}
+            </Text>
+          </View>
         </Touchable>
       ))}
     </View>
@@ -52,13 +62,13 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: RADII.button,
     backgroundColor: colors.surfaceMuted,
   },
+  target: { flexGrow: 1, padding: SEGMENT_INSET },
   segment: {
     flexGrow: 1,
     justifyContent: 'center',
-    paddingHorizontal: 6,
-    borderRadius: RADII.button,
-    borderWidth: 4,
-    borderColor: colors.surfaceMuted,
+    padding: 4,
+    borderRadius: RADII.button - SEGMENT_INSET,
+    backgroundColor: colors.surfaceMuted,
   },
   selectedSegment: { backgroundColor: colors.textPrimary },
 }));

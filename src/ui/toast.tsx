@@ -12,16 +12,23 @@ import { Touchable } from './touchable';
 const MESSAGE_DURATION_MS = 4000;
 const ACTION_DURATION_MS = 8000;
 
-interface Toast {
+export interface Toast {
   message: string;
   action?: { label: string; onPress: () => void };
 }
 
-const ShowToastContext = createContext<(toast: Toast) => void>(() => undefined);
+const SetToastContext = createContext<(toast: Toast | null) => void>(() => undefined);
+const VisibleToastContext = createContext<Toast | null>(null);
 
 /** Returns a function that shows a brief message. A toast outlives its screen and replaces the last. */
 export function useShowToast(): (toast: Toast) => void {
-  return use(ShowToastContext);
+  return use(SetToastContext);
+}
+
+/** For a caller that yields to other toasts. It re-renders whenever the visible toast changes. */
+export function useToastState(): { visibleToast: Toast | null; hideToast: () => void } {
+  const setToast = use(SetToastContext);
+  return { visibleToast: use(VisibleToastContext), hideToast: () => setToast(null) };
 }
 
 export function ToastProvider({ children }: { children: ReactNode }): ReactNode {
@@ -38,10 +45,10 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
   }, [toast]);
 
   return (
-    <ShowToastContext value={setToast}>
-      {children}
+    <SetToastContext value={setToast}>
+      <VisibleToastContext value={toast}>{children}</VisibleToastContext>
       {toast && <ToastView toast={toast} onDismiss={() => setToast(null)} />}
-    </ShowToastContext>
+    </SetToastContext>
   );
 }
 

@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/features/shell/not-found-screen';
+export { GrowthScreen as default } from '@/features/growth/growth-screen';

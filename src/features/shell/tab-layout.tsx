@@ -8,6 +8,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useMilestoneToast } from '@/providers/use-milestone-toast';
+import { useReminderSync } from '@/providers/use-reminder-sync';
 import { Icon } from '@/ui/icon';
 import { Text } from '@/ui/text';
 import { MAX_BAR_FONT_SCALE, MAX_CONTENT_WIDTH } from '@/ui/theme';
@@ -23,6 +25,9 @@ const TABS = [
 ] as const;
 
 export function TabLayout(): ReactNode {
+  useMilestoneToast();
+  useReminderSync();
+
   return (
     <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
       {TABS.map(({ routeName }) => (

@@ -1,3 +1,171 @@
 import { defineCatalog } from '../define-catalog';
 
-export const settingsCatalog = defineCatalog({ en: {}, ko: {} });
+export const settingsCatalog = defineCatalog({
+  en: {
+    title: 'Settings',
+    sections: {
+      habit: 'Daily habit',
+      appearance: 'Appearance',
+      writing: 'Your writing',
+      about: 'About',
+    },
+    goal: {
+      label: 'Daily goal',
+      description: 'New sentences plus passed drills',
+      value: '{{dailyGoal}} a day',
+      explanation:
+        'Each new sentence and each passed drill counts as one. One a day is enough, and a new goal keeps the days that you have met.',
+    },
+    reminder: {
+      label: 'Daily reminder',
+      description: 'One notification a day',
+      time: 'Reminder time',
+      timeFormat: '{{hour}}:{{minute}} {{period}}',
+      period: 'AM or PM',
+      periods: { am: 'AM', pm: 'PM' },
+      hour: 'Hour',
+      minute: 'Minute',
+      saveTime: 'Remind me at {{time}}',
+      blocked:
+        'Notifications are off for this app. Allow them in system settings, and the reminder turns on.',
+      keepOff: 'Keep off',
+      openSystemSettings: 'Open settings',
+      failed: 'The reminder could not be changed. Please try again in Settings.',
+      notificationTitle: 'Time for one sentence',
+      notificationBody: 'Today’s prompt is ready.',
+    },
+    theme: { label: 'Theme', system: 'System', light: 'Light', dark: 'Dark' },
+    language: { label: 'Language', system: 'System', ko: '한국어', en: 'English' },
+    textSize: 'Manuscript text size',
+    links: {
+      styleRules: { label: 'Style rules', description: 'Choose the hints that Revise shows' },
+      trash: { label: 'Trash', description: 'Deleted writing stays for 30 days' },
+      backup: {
+        label: 'Backup and restore',
+        description: 'A backup file is the only way to move to a new phone',
+      },
+      privacy: { label: 'Data and privacy', description: 'What stays here and what ads send' },
+      credits: { label: 'Credits and licences', description: 'Literature, typefaces and software' },
+    },
+    version: 'Version {{version}}',
+    openFailed: 'That could not be opened',
+    deleteAll: {
+      label: 'Delete all data',
+      title: 'Delete all data?',
+      message:
+        'This deletes every draft, work and revision, the trash, your learning records and your settings. It cannot be undone.',
+      kept: 'Ad removal stays, and so do files that you saved outside the app.',
+      confirmationWord: 'DELETE',
+      inputLabel: 'Type {{word}} to confirm',
+      confirm: 'Delete all',
+      deleted: 'All data was deleted',
+      cleanupFailed:
+        'Your data was deleted, but temporary files or the reminder may remain. Delete all data once more.',
+      failed: 'Nothing was deleted. Check your free storage and try again.',
+    },
+    privacy: {
+      headline: 'Your writing stays on this device',
+      summary: 'The app has no account and no server of its own.',
+      device: {
+        heading: 'What stays here',
+        body: 'Drafts, works, revisions, drill answers, reading records and settings are stored only on this device. Style hints and grading run here too.',
+        note: 'They are left out of the phone’s cloud backup, and removing the app removes them. A backup file is the only way to move to a new phone.',
+      },
+      files: {
+        heading: 'What you send',
+        body: 'Your writing leaves the app only when you copy, share, export or back it up, and goes only where you choose.',
+        note: 'These files are not encrypted, so keep them somewhere you trust.',
+      },
+      ads: {
+        heading: 'What ads send',
+        body: 'The Drill screens show non-personalised ads from Google AdMob. Google receives your IP address, which suggests a rough location, device and app identifiers, ad views and taps, and diagnostics.',
+        note: 'Your writing and answers are never sent. Once you remove ads, the app requests none.',
+      },
+      purchase: {
+        heading: 'What the store knows',
+        body: 'Your phone’s app store handles the payment. When the app opens, it asks the store whether you own ad removal.',
+        note: 'The app keeps only the answer and its time, and never sees your payment details.',
+      },
+      adPolicy: 'How Google uses this data',
+    },
+  },
+  ko: {
+    title: '설정',
+    sections: { habit: '매일 쓰기', appearance: '화면', writing: '내 글', about: '앱 정보' },
+    goal: {
+      label: '하루 목표',
+      description: '새로 쓴 문장 + 통과한 훈련',
+      value: '{{dailyGoal}}개',
+      explanation:
+        '새로 쓴 문장과 통과한 훈련을 하나씩 세요. 하루 한 문장이면 충분해요. 목표를 바꿔도 이미 채운 날은 그대로예요.',
+    },
+    reminder: {
+      label: '글쓰기 알림',
+      description: '하루에 한 번만 알려요',
+      time: '알림 시간',
+      timeFormat: '{{period}} {{hour}}:{{minute}}',
+      period: '오전·오후',
+      periods: { am: '오전', pm: '오후' },
+      hour: '시',
+      minute: '분',
+      saveTime: '{{time}}에 알림 받기',
+      blocked: '기기에서 이 앱의 알림이 꺼져 있어요. 기기 설정에서 허용하면 바로 켜져요.',
+      keepOff: '꺼 두기',
+      openSystemSettings: '기기 설정 열기',
+      failed: '알림을 바꾸지 못했어요. 설정에서 다시 해 보세요.',
+      notificationTitle: '한 문장 쓸 시간이에요',
+      notificationBody: '오늘의 글감을 꺼내 두었어요.',
+    },
+    theme: { label: '테마', system: '기기 설정', light: '밝게', dark: '어둡게' },
+    language: { label: '언어', system: '기기 설정', ko: '한국어', en: 'English' },
+    textSize: '원고 글자 크기',
+    links: {
+      styleRules: { label: '다듬기 규칙', description: '다듬을 때 볼 힌트를 골라요' },
+      trash: { label: '휴지통', description: '지운 글을 30일 동안 보관해요' },
+      backup: { label: '백업과 복원', description: '새 휴대폰에는 백업 파일로만 옮길 수 있어요' },
+      privacy: { label: '데이터와 개인정보', description: '기기에 남는 것과 광고가 보내는 것' },
+      credits: { label: '출처와 라이선스', description: '문학 작품, 글꼴, 소프트웨어' },
+    },
+    version: '버전 {{version}}',
+    openFailed: '열지 못했어요',
+    deleteAll: {
+      label: '모든 데이터 삭제',
+      title: '모두 지울까요?',
+      message:
+        '쓰던 글과 작품, 지난 원고, 휴지통, 학습 기록, 설정을 모두 지워요. 되돌릴 수 없어요.',
+      kept: '광고 없애기 구매와 앱 밖에 저장한 파일은 그대로 남아요.',
+      confirmationWord: '삭제',
+      inputLabel: '지우려면 ‘{{word}}’라고 써 주세요',
+      confirm: '모두 삭제',
+      deleted: '모든 데이터를 지웠어요',
+      cleanupFailed:
+        '글과 기록은 지웠지만 임시 파일이나 알림을 정리하지 못했어요. 한 번 더 삭제해 주세요.',
+      failed: '지우지 못해서 글은 그대로 있어요. 저장 공간을 확인하고 다시 해 보세요.',
+    },
+    privacy: {
+      headline: '내 글은 이 기기에만 있어요',
+      summary: '이 앱에는 계정도 서버도 없어요.',
+      device: {
+        heading: '기기에 남는 것',
+        body: '쓰던 글과 작품, 지난 원고, 훈련 답안, 읽은 기록, 설정은 이 기기에만 저장해요. 다듬기와 채점도 기기 안에서 해요.',
+        note: '휴대폰의 클라우드 백업에도 들어가지 않아서 앱을 지우면 함께 사라져요. 새 휴대폰에는 백업 파일로만 옮길 수 있어요.',
+      },
+      files: {
+        heading: '내가 보내는 것',
+        body: '글은 직접 복사하거나 공유할 때, 내보내거나 백업할 때만 앱 밖으로 나가요. 보낼 곳도 직접 골라요.',
+        note: '파일에는 암호가 없으니 믿을 만한 곳에 보관해 주세요.',
+      },
+      ads: {
+        heading: '광고가 보내는 것',
+        body: '훈련 화면에는 맞춤형이 아닌 Google AdMob 광고가 나와요. 이때 Google은 IP 주소(대략의 위치), 기기와 앱 식별자, 광고를 보고 누른 기록, 진단 정보를 받아요.',
+        note: '글과 답안은 보내지 않아요. 광고를 없애면 광고 요청도 멈춰요.',
+      },
+      purchase: {
+        heading: '스토어가 아는 것',
+        body: '결제는 앱을 내려받은 스토어가 맡아요. 앱을 열 때마다 광고 없애기를 샀는지 스토어에 물어봐요.',
+        note: '앱은 그 답과 확인한 시각만 저장하고, 결제 정보는 보지 못해요.',
+      },
+      adPolicy: 'Google이 정보를 쓰는 방법',
+    },
+  },
+});
