@@ -5,6 +5,7 @@ import { findPiece } from '@/storage/piece-repository';
 
 import { createFakeClock } from '../../test/fakes/fake-clock';
 import { saveSlotTexts } from '../../test/support/library-fixtures';
+import { recordSampleAttempts } from './record-sample-attempts';
 import { SAMPLE_LIBRARIES, type SampleLibrary } from './sample-libraries';
 
 /** Writes a sample library through the app's services, one piece a day up to today, at most once. */
@@ -48,4 +49,5 @@ export async function loadSampleData(
     }
   }
   for (const draft of drafts) await writePiece(draft);
+  await recordSampleAttempts(services);
 }

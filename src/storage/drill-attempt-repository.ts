@@ -1,11 +1,10 @@
-import { and, desc, eq, max, type SQL, sql, sum } from 'drizzle-orm';
+import { and, desc, eq, max, type SQL, sql } from 'drizzle-orm';
 
 import type { AttemptTimes } from '@/domain/drills/drill-history';
 import type { DrillTechnique } from '@/domain/drills/drill-technique';
 
 import type { Connection } from './database';
-import { IS_LISTED_PIECE } from './piece-repository';
-import { drillAttempts, flagCounts, pieces } from './schema';
+import { drillAttempts } from './schema';
 
 export async function insertDrillAttempt(
   connection: Connection,
@@ -70,17 +69,4 @@ export async function listLatestOutcomes(
     .orderBy(desc(drillAttempts.at))
     .limit(attemptCount);
   return attempts.map(({ passed }) => passed);
-}
-
-/** Sums the flag counts that Revise stored for listed pieces. */
-export async function sumFlagCountsByTechnique(
-  connection: Connection,
-): Promise<Map<DrillTechnique, number>> {
-  const rows = await connection
-    .select({ technique: flagCounts.technique, total: sum(flagCounts.flagCount).mapWith(Number) })
-    .from(flagCounts)
-    .innerJoin(pieces, eq(pieces.id, flagCounts.pieceId))
-    .where(IS_LISTED_PIECE)
-    .groupBy(flagCounts.technique);
-  return new Map(rows.map(({ technique, total }) => [technique, total]));
 }

@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/features/shell/not-found-screen';
+export { DrillHomeScreen as default } from '@/features/drill/drill-home-screen';

@@ -1,0 +1,76 @@
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import { type ReactNode, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { DrillStep } from '@/domain/drills/session-state';
+import { Card } from '@/ui/card';
+import { Icon } from '@/ui/icon';
+import { Text } from '@/ui/text';
+import { TextInput, type TextInputHandle } from '@/ui/text-input';
+import { createThemedStyles } from '@/ui/theme-context';
+import { Touchable } from '@/ui/touchable';
+
+interface AnswerInputProps {
+  step: DrillStep;
+  onChangeAnswer: (answer: string) => void;
+}
+
+export function AnswerInput({
+  step: { drill, answer, grade },
+  onChangeAnswer,
+}: AnswerInputProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const inputRef = useRef<TextInputHandle>(null);
+  // On a first try the keyboard stays closed, so that the learner can read the whole source.
+  const [{ resetCount, defaultValue, autoFocus }, setInputProps] = useState({
+    resetCount: 0,
+    defaultValue: answer,
+    autoFocus: grade !== null,
+  });
+
+  function resetAnswer(): void {
+    setInputProps({
+      resetCount: resetCount + 1,
+      defaultValue: drill.source,
+      autoFocus: inputRef.current?.isFocused() ?? false,
+    });
+    onChangeAnswer(drill.source);
+  }
+
+  return (
+    <Card style={styles.card}>
+      <View style={styles.row}>
+        <Text variant="captionStrong" color="textSecondary" style={styles.label}>
+          {t('drill.answer.label')}
+        </Text>
+        <Touchable disabled={answer === drill.source} onPress={resetAnswer} style={styles.row}>
+          <Icon icon={RotateCcw} size={14} color="textSecondary" />
+          <Text variant="caption" color="textSecondary">
+            {t('drill.answer.reset')}
+          </Text>
+        </Touchable>
+      </View>
+      <TextInput
+        key={`${drill.id}-${resetCount}`}
+        ref={inputRef}
+        aria-label={t('drill.answer.label')}
+        variant="manuscript"
+        multiline
+        scrollEnabled={false}
+        autoFocus={autoFocus}
+        defaultValue={defaultValue}
+        onChangeText={onChangeAnswer}
+        style={styles.input}
+      />
+    </Card>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  card: { paddingTop: 3, borderColor: colors.accent },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 4 },
+  label: { flex: 1 },
+  input: { minHeight: 64 },
+}));

@@ -1,0 +1,31 @@
+import type { DrillTechnique } from '@/domain/drills/drill-technique';
+import { selectDrills } from '@/domain/drills/select-drills';
+import type { SessionPlan } from '@/domain/drills/session-state';
+import type { Connection } from '@/storage/database';
+import { sumFlagCountsByTechnique } from '@/storage/flag-count-repository';
+
+import { loadDrillHistories } from './load-drill-histories';
+import { loadTechniqueProgress } from './load-technique-progress';
+
+/** Plans a session from easy to hard. Without `technique`, it holds Drill home's `dailyDrills`. */
+export async function loadSessionPlan(
+  connection: Connection,
+  technique: DrillTechnique | undefined,
+  skippedDrillIds: readonly string[],
+): Promise<SessionPlan> {
+  const histories = await loadDrillHistories(connection);
+  const progress = await loadTechniqueProgress(connection, histories);
+  const selectedDrills = selectDrills({
+    histories: histories.filter(({ drill }) => !technique || drill.technique === technique),
+    flagCounts: await sumFlagCountsByTechnique(connection),
+    skippedDrillIds,
+  });
+  return {
+    drills: selectedDrills
+      .map(({ drill }) => drill)
+      .sort((first, second) => first.difficulty - second.difficulty),
+    lessonTechniques: progress
+      .filter(({ accuracy }) => accuracy === null)
+      .map((entry) => entry.technique),
+  };
+}
