@@ -2,10 +2,18 @@ import { countCharacters } from '@/domain/text/count-characters';
 import type { Span } from '@/domain/text/span';
 import { splitSentences } from '@/domain/text/split-sentences';
 
-import { LITERARY_TECHNIQUES } from './literary-technique';
-import { type LiteraryText, literaryTextSchema } from './literary-text';
+import { LITERARY_TECHNIQUES, type LiteraryTechnique } from './literary-technique';
+import { type Annotation, type LiteraryText, literaryTextSchema } from './literary-text';
 
 type DerivedField = 'characterCount' | 'openingSentence' | 'techniques' | 'hasSkeleton';
+
+function rankTechniques(annotations: readonly Annotation[]): LiteraryTechnique[] {
+  const countAnnotations = (technique: LiteraryTechnique): number =>
+    annotations.filter((annotation) => annotation.technique === technique).length;
+  return LITERARY_TECHNIQUES.filter((technique) => countAnnotations(technique) > 0).sort(
+    (left, right) => countAnnotations(right) - countAnnotations(left),
+  );
+}
 
 /**
  * Adds the derived metadata to `text` and drops fields that `literaryTextSchema` does not declare.
@@ -20,9 +28,7 @@ export function createLiteraryText(
     ...text,
     characterCount: countCharacters(text.body),
     openingSentence: text.body.slice(openingSpan.start, openingSpan.end),
-    techniques: LITERARY_TECHNIQUES.filter((technique) =>
-      text.annotations.some((annotation) => annotation.technique === technique),
-    ),
+    techniques: rankTechniques(text.annotations),
     hasSkeleton: text.slotStarts.length > 0,
   });
 }

@@ -31,7 +31,7 @@ export const literaryTextMetadataSchema = z.object({
   characterCount: z.int(),
   /** A substring of the body. It can contain line feeds. */
   openingSentence: nonEmptyString,
-  /** The techniques that the annotations use, in the order of `LITERARY_TECHNIQUES`. */
+  /** The techniques that the annotations use, the most frequent first. */
   techniques: z.array(z.enum(LITERARY_TECHNIQUES)),
   hasSkeleton: z.boolean(),
   /** The GitHub repository (`owner/name`) and the file that hold the transcription. */
