@@ -1,3 +1,105 @@
 import { defineCatalog } from '../define-catalog';
 
-export const readCatalog = defineCatalog({ en: {}, ko: {} });
+export const readCatalog = defineCatalog({
+  en: {
+    allTexts: 'All {{textCount}}',
+    searchLabel: 'Title, author or initials',
+    readingTime: '{{minutes}} min',
+    readMark: 'Read',
+    noMatch: {
+      gridText: 'None',
+      title: 'No text matches',
+      description: 'Try fewer filters, or search by initial consonants: ㅇㄷㅈ finds 윤동주.',
+      action: 'Show all texts',
+    },
+    reader: {
+      progress: 'Reading progress',
+      textSize: 'Text size',
+      skeleton: 'Show skeleton',
+      notesAndGlosses: 'Notes and words',
+      markList: { annotations: 'Notes {{markCount}}', glosses: 'Words {{markCount}}' },
+      introduction: 'What to watch for',
+      gloss: 'Word',
+      previousNote: 'Previous note',
+      nextNote: 'Next note',
+      notePosition: 'Note {{noteNumber}} of {{noteCount}}',
+      tryTechnique: 'Try this technique',
+      end: 'The end',
+      reviewNotes: 'Review the notes',
+      saveFailed: 'Your reading position could not be saved. Check your free storage.',
+    },
+    draftGuide: '{{technique}}: {{instruction}}\n“{{quote}}” ({{author}}, {{title}})',
+    techniqueInstruction: {
+      metaphor: 'Pick one thing you saw today and write what it resembles.',
+      contrast: 'Set two opposite things side by side in one sentence.',
+      personification: 'Let an object near you move or speak like a person.',
+      sensory: 'Show a feeling through sound, smell or touch, without naming it.',
+      rhythm: 'Repeat a word or a phrase pattern, then read it aloud.',
+    },
+    credits: {
+      title: 'Sources and licences',
+      section: { literature: 'Literature', fonts: 'Fonts', libraries: 'Open source' },
+      publicDomain:
+        'These works are in the public domain: their authors died more than 70 years ago.',
+      transcriptions:
+        'Most transcriptions are the work of Korean Wikisource contributors, whose modern-spelling versions are licensed CC BY-SA 4.0. This app removes Hanja in parentheses and editorial notes, and tidies spacing. The texts were not compared with printed editions.',
+      modelWritten:
+        'The introductions, notes, word meanings and skeleton marks were written by an AI model. No literary scholar has reviewed them.',
+      wikisource: 'Korean Wikisource',
+      wikisourceLicense: 'CC BY-SA 4.0 licence',
+      deathYear: 'died {{year}}',
+      readLicense: 'Read the licence online',
+      openFailed: 'The link could not be opened',
+    },
+  },
+  ko: {
+    allTexts: '전체 {{textCount}}',
+    searchLabel: '제목, 작가, 초성으로 찾기',
+    readingTime: '{{minutes}}분',
+    readMark: '읽음',
+    noMatch: {
+      gridText: '빈 책장',
+      title: '찾는 작품이 없어요',
+      description: '조건을 줄이거나 초성으로 찾아보세요. ‘ㅇㄷㅈ’만 적어도 윤동주가 나와요.',
+      action: '모든 작품 보기',
+    },
+    reader: {
+      progress: '읽은 분량',
+      textSize: '글자 크기',
+      skeleton: '뼈대 보기',
+      notesAndGlosses: '해설과 낱말',
+      markList: { annotations: '해설 {{markCount}}', glosses: '낱말 {{markCount}}' },
+      introduction: '눈여겨볼 곳',
+      gloss: '낱말 풀이',
+      previousNote: '이전 해설',
+      nextNote: '다음 해설',
+      notePosition: '해설 {{noteCount}}개 중 {{noteNumber}}번째',
+      tryTechnique: '이 기법으로 한 문장 써 보기',
+      end: '끝',
+      reviewNotes: '해설 모아 보기',
+      saveFailed: '읽던 곳을 저장하지 못했어요. 저장 공간을 확인해 보세요.',
+    },
+    draftGuide: '{{technique}}: {{instruction}}\n“{{quote}}” ({{author}}, {{title}})',
+    techniqueInstruction: {
+      metaphor: '오늘 본 것 하나를 골라 무엇을 닮았는지 써 보세요.',
+      contrast: '서로 반대인 두 가지를 한 문장에 나란히 놓아 보세요.',
+      personification: '곁에 있는 물건 하나에 사람의 말이나 몸짓을 붙여 보세요.',
+      sensory: '기분을 말하지 말고 소리, 냄새, 감촉으로 보여 주세요.',
+      rhythm: '같은 말이나 같은 꼴을 되풀이하고 소리 내어 읽어 보세요.',
+    },
+    credits: {
+      title: '출처와 라이선스',
+      section: { literature: '작품', fonts: '글꼴', libraries: '오픈 소스' },
+      publicDomain: '작가가 세상을 떠난 지 70년이 넘어 누구나 읽고 나눌 수 있는 작품만 실었어요.',
+      transcriptions:
+        '본문은 대부분 한국어 위키문헌 기여자들이 옮겨 적었고, 현대 표기로 고친 글은 CC BY-SA 4.0을 따라요. 앱에 실으면서 괄호 속 한자와 편집 주를 빼고 공백을 정리했어요. 인쇄본과 맞춰 보지는 않았어요.',
+      modelWritten:
+        '작품 소개, 해설, 낱말 풀이, 뼈대 표시는 AI 모델이 썼어요. 문학 연구자가 검토하지는 않았어요.',
+      wikisource: '한국어 위키문헌',
+      wikisourceLicense: 'CC BY-SA 4.0 라이선스',
+      deathYear: '{{year}}년 작고',
+      readLicense: '웹에서 라이선스 읽기',
+      openFailed: '링크를 열지 못했어요',
+    },
+  },
+});
