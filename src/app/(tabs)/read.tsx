@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/features/shell/not-found-screen';
+export { ReadScreen as default } from '@/features/read/read-screen';

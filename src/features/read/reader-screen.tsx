@@ -1,0 +1,40 @@
+import { useLocalSearchParams } from 'expo-router';
+import { type ReactNode, useMemo } from 'react';
+
+import { useServices } from '@/providers/services-context';
+import { useDatabaseQuery } from '@/providers/use-database-query';
+import { getResumeIndex } from '@/storage/reading-state-repository';
+import { LoadingState } from '@/ui/loading-state';
+import { NotFoundState } from '@/ui/not-found-state';
+import { Screen } from '@/ui/screen';
+import { StackHeader } from '@/ui/stack-header';
+
+import { Reader } from './reader';
+
+export function ReaderScreen(): ReactNode {
+  const { textId } = useLocalSearchParams<{ textId: string }>();
+  const { literature } = useServices();
+  // Marks are compared by identity, and each `loadText` call can return new objects.
+  const text = useMemo(() => literature.loadText(textId), [literature, textId]);
+  const resumeIndexQuery = useDatabaseQuery(
+    ['resume-index', textId],
+    (connection) => getResumeIndex(connection, textId),
+    // A cached index would open the text at an earlier position.
+    { gcTime: 0 },
+  );
+
+  if (!text || resumeIndexQuery.isPending) {
+    return (
+      <Screen>
+        <StackHeader />
+        {text ? <LoadingState /> : <NotFoundState />}
+      </Screen>
+    );
+  }
+  // The text is bundled, so it opens at its start when the query fails.
+  return (
+    <Screen>
+      <Reader key={text.id} text={text} resumeIndex={resumeIndexQuery.data ?? 0} />
+    </Screen>
+  );
+}

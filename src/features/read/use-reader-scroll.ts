@@ -1,0 +1,88 @@
+import type { LegendListMetrics, LegendListRef } from '@legendapp/list/react-native';
+import { type RefObject, useRef } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import type { ReaderParagraph } from '@/domain/literature/reader-paragraphs';
+import type { Span } from '@/domain/text/span';
+
+/** Covers the error of estimating the position of a span from its character offsets. */
+const VISIBILITY_MARGIN = 56;
+
+interface ReaderScroll {
+  handleMetricsChange(metrics: LegendListMetrics): void;
+  /** Returns 0 at the top of the list, and 100 once the last paragraph is entirely visible. */
+  getProgressPercent(): number;
+  /** Moves the paragraph that holds `bodyOffset` to the top. */
+  scrollToParagraph(bodyOffset: number): void;
+  /** Centers `span` in the area above the sheet, unless it is already well inside that area. */
+  revealSpan(span: Span, sheetHeight: number): void;
+}
+
+/** The list behind `listRef` has one row for each of `paragraphs`, then one end row. */
+export function useReaderScroll(
+  listRef: RefObject<LegendListRef | null>,
+  paragraphs: readonly ReaderParagraph[],
+): ReaderScroll {
+  const headerHeightRef = useRef(0);
+  const isMotionReduced = useReducedMotion();
+
+  function findParagraphIndex(bodyOffset: number): number {
+    return paragraphs.findIndex((paragraph) => bodyOffset < paragraph.end);
+  }
+
+  return {
+    handleMetricsChange({ headerSize }) {
+      headerHeightRef.current = headerSize;
+    },
+
+    getProgressPercent() {
+      if (!listRef.current) return 0;
+      const { positionAtIndex, scroll, scrollLength } = listRef.current.getState();
+      const endScroll = headerHeightRef.current + positionAtIndex(paragraphs.length) - scrollLength;
+      return scroll >= endScroll ? 100 : Math.floor((100 * Math.max(0, scroll)) / endScroll);
+    },
+
+    scrollToParagraph(bodyOffset) {
+      void listRef.current?.scrollToIndex({
+        index: findParagraphIndex(bodyOffset),
+        animated: false,
+      });
+    },
+
+    revealSpan(span, sheetHeight) {
+      const index = findParagraphIndex(span.start);
+      const paragraph = paragraphs[index];
+      if (!listRef.current || !paragraph) return;
+      const list = listRef.current.getState();
+      const visibleHeight = list.scrollLength - sheetHeight;
+
+      // Nested text cannot be measured, so a share of the characters stands for that of the height.
+      const paragraphLength = paragraph.end - paragraph.start;
+      const startRatio = (span.start - paragraph.start) / paragraphLength;
+      const endRatio = Math.min(1, (span.end - paragraph.start) / paragraphLength);
+      const lastIndex = findParagraphIndex(span.end - 1);
+      const getViewportY = (rowIndex: number, ratio: number): number =>
+        headerHeightRef.current +
+        list.positionAtIndex(rowIndex) +
+        ratio * list.sizeAtIndex(rowIndex) -
+        list.scroll;
+
+      const isMounted = list.startBuffered <= index && lastIndex <= list.endBuffered;
+      const isVisible =
+        isMounted &&
+        getViewportY(index, startRatio) >= VISIBILITY_MARGIN &&
+        getViewportY(lastIndex, endRatio) <= visibleHeight - VISIBILITY_MARGIN;
+      if (isVisible) return;
+
+      // `viewPosition` aligns that ratio of the row with the same ratio of the viewport, whatever
+      // the row's height turns out to be. `viewOffset` then moves that point to the center.
+      const viewPosition = (startRatio + endRatio) / 2;
+      void listRef.current.scrollToIndex({
+        index: Math.floor((index + lastIndex) / 2),
+        viewPosition,
+        viewOffset: visibleHeight / 2 - viewPosition * list.scrollLength,
+        animated: isMounted && !isMotionReduced,
+      });
+    },
+  };
+}
