@@ -10,17 +10,20 @@ export interface HashedFlag extends StyleFlag {
   textHash: string;
 }
 
-/** Bounds the work per flag in text without spaces. Two words fit, also in NFD. */
-const MAX_CONTEXT_LENGTH = 200;
+/** Bounds the work per flag in text without spaces. Two words fit. */
+const MAX_CONTEXT_LENGTH = 40;
+/** A character takes several code units in NFD or beside zero-width characters. */
+const MAX_RAW_CONTEXT_LENGTH = MAX_CONTEXT_LENGTH * 6;
 const LEADING_LETTERS = /^[\p{L}\p{N}]*/u;
 
 function getFlagContext(text: string, { start, end }: Span, sentenceStart: number): string {
-  const contextStart = Math.max(sentenceStart, start - MAX_CONTEXT_LENGTH);
-  const wordsBefore = normalizeText(text.slice(contextStart, start)).split(/ +/);
-  const textAfter = normalizeText(text.slice(end, end + MAX_CONTEXT_LENGTH));
-  // The last of `wordsBefore` is the head of the flag's first word, and may be empty.
-  const contextBefore = wordsBefore.slice(-2).join(' ');
-  return contextBefore + text.slice(start, end) + (LEADING_LETTERS.exec(textAfter)?.[0] ?? '');
+  const rawBefore = text.slice(Math.max(sentenceStart, start - MAX_RAW_CONTEXT_LENGTH), start);
+  const rawAfter = text.slice(end, end + MAX_RAW_CONTEXT_LENGTH);
+  const textBefore = normalizeText(rawBefore).slice(-MAX_CONTEXT_LENGTH);
+  const textAfter = normalizeText(rawAfter).slice(0, MAX_CONTEXT_LENGTH);
+  // The last item is the start of the flag's first word, and may be empty.
+  const wordsBefore = textBefore.split(/ +/).slice(-2).join(' ');
+  return wordsBefore + text.slice(start, end) + (LEADING_LETTERS.exec(textAfter)?.[0] ?? '');
 }
 
 /**

@@ -8,7 +8,6 @@ const IRREGULAR_INFINITIVES = Object.entries({
   따르: '따라',
   다르: '달라',
   이르: '이르러',
-  모으: '모아',
   쉽: '쉬워',
 });
 

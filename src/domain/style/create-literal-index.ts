@@ -1,5 +1,5 @@
-const CODE_UNIT_COUNT = 0x10000;
-const ALL_BITS = -1;
+const FILTER_SIZE = 0x10000;
+const HASH_MULTIPLIER = 251;
 
 interface TrieNode<Value> {
   children: Map<number, TrieNode<Value>>;
@@ -18,16 +18,18 @@ interface LiteralIndex<Value> {
 /** Creates a trie whose scan time depends on the text length, not on the number of literals. */
 export function createLiteralIndex<Value>(): LiteralIndex<Value> {
   const root: TrieNode<Value> = { children: new Map(), values: null };
-  // For each first code unit of a literal, a bit set of its second code units modulo 31. It rejects
-  // most indexes without a Map lookup, which is the main cost in an interpreter such as Hermes.
-  const secondUnitMasks = new Int32Array(CODE_UNIT_COUNT);
+  // These filters reject most indexes without a Map lookup, the main cost in an interpreter such as
+  // Hermes. They mark each literal of one code unit, and a hash of the first two of each other.
+  const unitFilter = new Uint8Array(FILTER_SIZE);
+  const pairFilter = new Uint8Array(FILTER_SIZE);
 
   function visitLiteralsAt(text: string, startIndex: number, visit: Visitor<Value>): void {
     let node: TrieNode<Value> | undefined = root;
     for (let index = startIndex; index < text.length; index += 1) {
       node = node.children.get(text.charCodeAt(index));
       if (node === undefined) return;
-      node.values?.forEach((value) => visit(value, startIndex));
+      if (node.values === null) continue;
+      for (const value of node.values) visit(value, startIndex);
     }
   }
 
@@ -43,16 +45,18 @@ export function createLiteralIndex<Value>(): LiteralIndex<Value> {
       node.values = [...(node.values ?? []), value];
 
       const firstUnit = literal.charCodeAt(0);
-      const mask = literal.length === 1 ? ALL_BITS : 1 << (literal.charCodeAt(1) % 31);
-      secondUnitMasks[firstUnit] = (secondUnitMasks[firstUnit] ?? 0) | mask;
+      if (literal.length === 1) unitFilter[firstUnit] = 1;
+      else pairFilter[(firstUnit * HASH_MULTIPLIER + literal.charCodeAt(1)) % FILTER_SIZE] = 1;
     },
 
     scanText(text, visit) {
       let nextUnit = text.charCodeAt(0);
       for (let index = 0, length = text.length; index < length; index += 1) {
-        const mask = secondUnitMasks[nextUnit] ?? 0;
+        const unit = nextUnit;
         nextUnit = index + 1 < length ? text.charCodeAt(index + 1) : 0;
-        if ((mask & (1 << (nextUnit % 31))) !== 0) visitLiteralsAt(text, index, visit);
+        if (unitFilter[unit] || pairFilter[(unit * HASH_MULTIPLIER + nextUnit) % FILTER_SIZE]) {
+          visitLiteralsAt(text, index, visit);
+        }
       }
     },
   };

@@ -26,7 +26,9 @@ const ruleDefinitionSchema = z.strictObject({
   verbs: wordListSchema,
   phrases: wordListSchema,
   /** Maps each text that the rule flags to the text after its replacement, or to null. */
-  matches: z.record(textSchema, z.nullable(textSchema)),
+  matches: z
+    .record(textSchema, z.nullable(textSchema))
+    .check(z.refine((matches) => Object.keys(matches).length > 0, 'matches must not be empty')),
   nonMatches: z.array(textSchema).check(z.minLength(1)),
 });
 

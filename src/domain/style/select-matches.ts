@@ -1,8 +1,8 @@
 import type { PatternMatch } from './create-pattern-matcher';
 import type { WordingRule } from './style-rule';
 
-/** Matches further apart than about two sentences do not read as repetition. */
-const MAX_REPETITION_GAP = 80;
+/** Matches further apart than about one sentence do not read as repetition. */
+const MAX_REPETITION_GAP = 40;
 
 /** Keeps the matches that reach `minOccurrences`, ignoring overlaps within one rule. */
 function filterByOccurrences(matches: readonly PatternMatch[]): PatternMatch[] {
