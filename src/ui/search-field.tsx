@@ -14,10 +14,15 @@ interface SearchFieldProps {
   /** The placeholder and the accessible name. */
   label: string;
   onChangeQuery: (query: string) => void;
+  autoFocus?: boolean;
 }
 
-/** A query input that takes focus when it mounts. */
-export function SearchField({ label, onChangeQuery }: SearchFieldProps): ReactNode {
+/** A query input. By default it takes focus when it mounts. */
+export function SearchField({
+  label,
+  onChangeQuery,
+  autoFocus = true,
+}: SearchFieldProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const inputRef = useRef<TextInputHandle>(null);
@@ -41,7 +46,7 @@ export function SearchField({ label, onChangeQuery }: SearchFieldProps): ReactNo
         ref={inputRef}
         aria-label={label}
         autoCorrect={false}
-        autoFocus
+        autoFocus={autoFocus}
         enterKeyHint="search"
         maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         onChangeText={changeQuery}

@@ -18,13 +18,17 @@ export function segmentText<T extends Span>(text: string, spans: readonly T[]): 
     .filter((index) => index >= 0 && index < text.length)
     .sort((left, right) => left - right);
 
-  return runStarts.map((start, runIndex) => {
+  const runs = runStarts.map((start, runIndex): TextRun<T> => {
     const end = runStarts[runIndex + 1] ?? text.length;
-    return {
-      start,
-      end,
-      text: text.slice(start, end),
-      spans: nonEmptySpans.filter((span) => span.start <= start && end <= span.end),
-    };
+    return { start, end, text: text.slice(start, end), spans: [] };
   });
+
+  const runIndexByStart = new Map(runStarts.map((start, runIndex) => [start, runIndex]));
+  const getRunIndex = (boundary: number): number =>
+    runIndexByStart.get(Math.max(boundary, 0)) ?? runs.length;
+  for (const span of nonEmptySpans) {
+    const coveredRuns = runs.slice(getRunIndex(span.start), getRunIndex(span.end));
+    coveredRuns.forEach((run) => run.spans.push(span));
+  }
+  return runs;
 }

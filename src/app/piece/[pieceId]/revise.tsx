@@ -1,0 +1,1 @@
+export { ReviseScreen as default } from '@/features/revise/revise-screen';

@@ -1,0 +1,1 @@
+export { StyleRulesScreen as default } from '@/features/revise/style-rules-screen';

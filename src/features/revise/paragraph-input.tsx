@@ -1,0 +1,49 @@
+import { type ReactNode, useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Span } from '@/domain/text/span';
+import type { ParagraphEdit } from '@/services/revise/paragraph-edit';
+import { Card } from '@/ui/card';
+import { TextInput, type TextInputHandle } from '@/ui/text-input';
+import { createThemedStyles } from '@/ui/theme-context';
+
+interface ParagraphInputProps {
+  edit: ParagraphEdit;
+  onBlur: () => void;
+}
+
+/** A plain uncontrolled input that takes focus when it mounts. */
+export function ParagraphInput({ edit, onBlur }: ParagraphInputProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const inputRef = useRef<TextInputHandle>(null);
+  const [defaultValue] = useState(edit.getText);
+  // Controlled only until the input has focus, so that it never interferes with composition.
+  const [selection, setSelection] = useState<Span | undefined>({
+    start: edit.initialCaretIndex,
+    end: edit.initialCaretIndex,
+  });
+
+  useEffect(() => inputRef.current?.focus(), []);
+
+  return (
+    <Card style={styles.card}>
+      <TextInput
+        ref={inputRef}
+        aria-label={t('revise.edit.input')}
+        variant="manuscript"
+        multiline
+        scrollEnabled={false}
+        defaultValue={defaultValue}
+        selection={selection}
+        onBlur={onBlur}
+        onChangeText={edit.setText}
+        onFocus={() => setSelection(undefined)}
+      />
+    </Card>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  card: { paddingHorizontal: 12, paddingVertical: 8, borderColor: colors.accent },
+}));

@@ -1,0 +1,66 @@
+import { useTranslation } from 'react-i18next';
+
+import type { Hint } from '@/domain/revise/hint';
+import type { Replacement } from '@/domain/style/find-replacement';
+import { useServices } from '@/providers/services-context';
+import { useAction } from '@/providers/use-action';
+import type { PieceSession } from '@/services/pieces/piece-session';
+import {
+  replaceInParagraph,
+  type SlotChange,
+  undoSlotChange,
+} from '@/services/revise/replace-in-paragraph';
+import { setRuleEnabled } from '@/services/revise/set-rule-enabled';
+import { deleteFlagDismissal, insertFlagDismissal } from '@/storage/flag-dismissal-repository';
+import { useShowToast } from '@/ui/toast';
+
+export interface HintActions {
+  dismissHint(hint: Hint): void;
+  restoreHint(hint: Hint): void;
+  disableRule(ruleId: string): void;
+  replaceText(hint: Hint, replacement: Replacement): void;
+}
+
+/** Each action that removes a hint offers Undo. */
+export function useHintActions(session: PieceSession): HintActions {
+  const { t } = useTranslation();
+  const services = useServices();
+  const showToast = useShowToast();
+  const pieceId = session.piece.id;
+
+  function offerUndo(message: string, onPress: () => void): void {
+    showToast({ message, action: { label: t('common.undo'), onPress } });
+  }
+
+  const restoreAction = useAction((hint: Hint) =>
+    services.database.write((connection) => deleteFlagDismissal(connection, pieceId, hint)),
+  );
+  const dismissAction = useAction(async (hint: Hint) => {
+    await services.database.write((connection) => insertFlagDismissal(connection, pieceId, hint));
+    offerUndo(t('revise.hint.dismissed'), () => restoreAction.run(hint));
+  });
+
+  const enableRuleAction = useAction((ruleId: string) =>
+    setRuleEnabled(services, { ruleId, isEnabled: true }),
+  );
+  const disableRuleAction = useAction(async (ruleId: string) => {
+    await setRuleEnabled(services, { ruleId, isEnabled: false });
+    offerUndo(t('revise.hint.ruleDisabled'), () => enableRuleAction.run(ruleId));
+  });
+
+  const undoChangeAction = useAction(async (change: SlotChange) => {
+    const outcome = await undoSlotChange(services.pieceSessions, change);
+    if (outcome === 'conflict') showToast({ message: t('revise.hint.undoConflict') });
+  });
+  function replaceText(hint: Hint, replacement: Replacement): void {
+    const change = replaceInParagraph(session, hint.paragraph, replacement);
+    if (change) offerUndo(t('revise.hint.replaced'), () => undoChangeAction.run(change));
+  }
+
+  return {
+    dismissHint: dismissAction.run,
+    restoreHint: restoreAction.run,
+    disableRule: disableRuleAction.run,
+    replaceText,
+  };
+}
