@@ -1,10 +1,20 @@
-import { and, count, desc, eq, isNull, sql } from 'drizzle-orm';
+import { and, asc, count, desc, eq, isNull, sql } from 'drizzle-orm';
 
+import type { Piece } from '@/domain/drafts/piece';
+import type { SlotText } from '@/domain/drafts/piece-content';
+import type { Genre } from '@/domain/genre';
 import { toSearchText } from '@/domain/text/search-text';
 import type { Work, WorkSummary } from '@/domain/works/work';
 
 import type { Connection } from './database';
-import { pieces, works } from './schema';
+import { IS_LISTED_PIECE } from './piece-repository';
+import { pieces, slotTexts, works } from './schema';
+
+/** A row of a work's table of contents. */
+export type ContentsEntry = Pick<
+  Piece,
+  'id' | 'genre' | 'status' | 'displayTitle' | 'characterCount' | 'filledSlotCount' | 'finishedAt'
+>;
 
 const WORK_COLUMNS = {
   id: works.id,
@@ -29,8 +39,8 @@ export async function getActiveWork(connection: Connection, workId: string): Pro
   return work;
 }
 
-/** Lists the works outside the trash, most recently changed first. */
-export function listWorks(connection: Connection): Promise<WorkSummary[]> {
+/** Lists the works outside the trash, of `genre` if it is given, most recently changed first. */
+export function listWorks(connection: Connection, genre?: Genre): Promise<WorkSummary[]> {
   return connection
     .select({
       ...WORK_COLUMNS,
@@ -42,9 +52,43 @@ export function listWorks(connection: Connection): Promise<WorkSummary[]> {
       pieces,
       and(eq(pieces.workId, works.id), eq(pieces.status, 'finished'), isNull(pieces.deletedAt)),
     )
-    .where(isNull(works.deletedAt))
+    .where(and(isNull(works.deletedAt), genre && eq(works.genre, genre)))
     .groupBy(works.id)
     .orderBy(desc(works.updatedAt));
+}
+
+/** Lists the pieces of a work that the writer can see, drafts included, by `orderIndex`. */
+export function listWorkContents(connection: Connection, workId: string): Promise<ContentsEntry[]> {
+  return connection
+    .select({
+      id: pieces.id,
+      genre: pieces.genre,
+      status: pieces.status,
+      displayTitle: pieces.displayTitle,
+      characterCount: pieces.characterCount,
+      filledSlotCount: pieces.filledSlotCount,
+      finishedAt: pieces.finishedAt,
+    })
+    .from(pieces)
+    .where(and(eq(pieces.workId, workId), IS_LISTED_PIECE))
+    .orderBy(asc(pieces.orderIndex));
+}
+
+/** Reads the slots of every piece of a work in one query, keyed by piece id. */
+export async function getWorkSlotTexts(
+  connection: Connection,
+  workId: string,
+): Promise<Map<string, SlotText[]>> {
+  const rows = await connection
+    .select({ pieceId: slotTexts.pieceId, slotKey: slotTexts.slotKey, text: slotTexts.text })
+    .from(pieces)
+    .innerJoin(slotTexts, eq(slotTexts.pieceId, pieces.id))
+    .where(and(eq(pieces.workId, workId), IS_LISTED_PIECE));
+  const slotsByPieceId = new Map<string, SlotText[]>();
+  for (const { pieceId, ...slot } of rows) {
+    slotsByPieceId.set(pieceId, [...(slotsByPieceId.get(pieceId) ?? []), slot]);
+  }
+  return slotsByPieceId;
 }
 
 export async function insertWork(connection: Connection, work: Work): Promise<void> {
