@@ -1,0 +1,1 @@
+export { MovePieceScreen as default } from '@/features/works/picker/move-piece-screen';

@@ -1,0 +1,1 @@
+export { WorkReaderScreen as default } from '@/features/works/reader/work-reader-screen';

@@ -1,0 +1,102 @@
+import { router } from 'expo-router';
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
+import { Gesture } from 'react-native-gesture-handler';
+import ReorderableList, { reorderItems } from 'react-native-reorderable-list';
+
+import { getEditorRoute } from '@/providers/routes';
+import { useDateFormat } from '@/providers/use-date-format';
+import type { WorkDetail } from '@/services/works/load-work-detail';
+import type { ContentsEntry } from '@/storage/work-repository';
+import type { MenuItem } from '@/ui/menu-sheet';
+import { useContentPadding } from '@/ui/use-content-padding';
+
+import { getChapterRoute } from '../work-routes';
+import { ContentsHeading } from './contents-heading';
+import { ContentsRow } from './contents-row';
+import { PieceMenu } from './piece-menu';
+import { WorkHeader } from './work-header';
+
+/** Replaces the default fade and scale; a dragged row has a shadow instead. */
+const CELL_ANIMATIONS = { opacity: 1, transform: [] };
+
+interface ContentsListProps {
+  work: WorkDetail;
+  onOrderChange: (orderedIds: string[]) => void;
+}
+
+export function ContentsList({ work, onOrderChange }: ContentsListProps): ReactNode {
+  const { t } = useTranslation();
+  const dateFormat = useDateFormat();
+  const { paddingBottom } = useContentPadding();
+  // Activates on vertical movement only, which leaves the horizontal back swipe to the navigator.
+  const [panGesture] = useState(() => Gesture.Pan().activeOffsetY([-8, 8]));
+  const [menuPieceId, setMenuPieceId] = useState<string | null>(null);
+  const menuPiece = work.pieces.find(({ id }) => id === menuPieceId);
+  const pieceIds = work.pieces.map(({ id }) => id);
+
+  function movePiece(fromIndex: number, toIndex: number): void {
+    onOrderChange(reorderItems(pieceIds, fromIndex, toIndex));
+    AccessibilityInfo.announceForAccessibility(
+      t('works.piece.moved', { position: toIndex + 1, pieceCount: pieceIds.length }),
+    );
+  }
+
+  function getMoveItems(index: number): MenuItem[] {
+    return [
+      { icon: ArrowUp, label: t('works.piece.moveUp'), toIndex: index - 1 },
+      { icon: ArrowDown, label: t('works.piece.moveDown'), toIndex: index + 1 },
+    ]
+      .filter(({ toIndex }) => toIndex >= 0 && toIndex < pieceIds.length)
+      .map(({ icon, label, toIndex }) => ({
+        icon,
+        label,
+        onSelect: () => movePiece(index, toIndex),
+      }));
+  }
+
+  function openPiece({ id, status }: ContentsEntry): void {
+    router.navigate(status === 'draft' ? getEditorRoute(id) : getChapterRoute(work.id, id));
+  }
+
+  return (
+    <>
+      <ReorderableList
+        data={work.pieces}
+        keyExtractor={(piece) => piece.id}
+        cellAnimations={CELL_ANIMATIONS}
+        panGesture={panGesture}
+        shouldUpdateActiveItem
+        onReorder={({ from, to }) => movePiece(from, to)}
+        contentContainerStyle={{ paddingBottom }}
+        ListHeaderComponent={
+          <>
+            <WorkHeader work={work} />
+            <ContentsHeading work={work} />
+          </>
+        }
+        renderItem={({ item, index }) => (
+          <ContentsRow
+            piece={item}
+            index={index}
+            dateFormat={dateFormat}
+            moveItems={getMoveItems(index)}
+            onOpen={() => openPiece(item)}
+            onOpenMenu={() => setMenuPieceId(item.id)}
+          />
+        )}
+      />
+      {menuPiece && (
+        <PieceMenu
+          work={work}
+          piece={menuPiece}
+          moveItems={getMoveItems(pieceIds.indexOf(menuPiece.id))}
+          onClose={() => setMenuPieceId(null)}
+        />
+      )}
+    </>
+  );
+}
