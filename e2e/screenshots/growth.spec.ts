@@ -1,6 +1,7 @@
 import { test } from '../support/preview-test';
 
 test('captures Growth on a fresh install and the first met goal', async ({ page, preview, t }) => {
+  await page.clock.install();
   await preview.open('/growth');
   await preview.captureScreen('growth-empty');
   await preview.pressButton(t('growth.goal.remaining', { count: 1 }));
@@ -8,6 +9,8 @@ test('captures Growth on a fresh install and the first met goal', async ({ page,
   await page.getByRole('textbox').last().fill('비가 왔다.');
   await preview.pressButton(t('common.back'));
   await page.getByRole('alert').waitFor();
+  // The toast would expire before the last of the four captures.
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 1500);
   await preview.captureScreen('growth-goal-met');
 });
 

@@ -23,7 +23,7 @@ function formatMilestone({ metGoal, earnedTitle }: Milestone, t: TFunction): str
     earnedTitle &&
       t('growth.milestone.title', { title: t(`growth.title.names.${earnedTitle.id}`) }),
   ];
-  return sentences.filter(Boolean).join(' ');
+  return sentences.filter(Boolean).join('\n');
 }
 
 /**
@@ -44,7 +44,7 @@ export function useMilestoneToast(): void {
   const canAnnounce = isFocused && visibleToast === null && milestone !== announcement?.milestone;
 
   const announceMilestone = useEffectEvent((newMilestone: Milestone) => {
-    const toast = { message: formatMilestone(newMilestone, t) };
+    const toast = { message: formatMilestone(newMilestone, t), isQuiet: true };
     setAnnouncement({ milestone: newMilestone, toast });
     showToast(toast);
     // A failed write only repeats the announcement at the next launch.

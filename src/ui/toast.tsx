@@ -14,6 +14,8 @@ const ACTION_DURATION_MS = 8000;
 
 export interface Toast {
   message: string;
+  /** Uses the muted success colors, for news that the user did not ask for. */
+  isQuiet?: boolean;
   action?: { label: string; onPress: () => void };
 }
 
@@ -54,7 +56,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
 
 /** Sits below the header, where it covers no keyboard, sheet or primary action. */
 function ToastView({
-  toast: { message, action },
+  toast: { message, isQuiet = false, action },
   onDismiss,
 }: {
   toast: Toast;
@@ -62,6 +64,7 @@ function ToastView({
 }): ReactNode {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
+  const textColor = isQuiet ? 'textPrimary' : 'background';
 
   function runAction(): void {
     onDismiss();
@@ -70,13 +73,16 @@ function ToastView({
 
   return (
     <View style={[styles.layer, { top: top + STACK_HEADER_HEIGHT + 8 }]}>
-      <Animated.View entering={FadeInUp.duration(MOTION_DURATION_MS)} style={styles.toast}>
+      <Animated.View
+        entering={FadeInUp.duration(MOTION_DURATION_MS)}
+        style={[styles.toast, isQuiet && styles.quietToast]}
+      >
         <Touchable role="alert" onPress={onDismiss} style={styles.message}>
-          <Text color="background">{message}</Text>
+          <Text color={textColor}>{message}</Text>
         </Touchable>
         {action && (
           <Touchable onPress={runAction} style={styles.action}>
-            <Text variant="label" color="background" style={styles.actionLabel}>
+            <Text variant="label" color={textColor} style={styles.actionLabel}>
               {action.label}
             </Text>
           </Touchable>
@@ -102,6 +108,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.textPrimary,
     boxShadow: SHADOWS.raised,
   },
+  quietToast: { backgroundColor: colors.successMuted },
   message: { flex: 1, justifyContent: 'center', paddingHorizontal: 16, paddingVertical: 13 },
   action: { justifyContent: 'center', maxWidth: '45%', paddingRight: 16, paddingLeft: 4 },
   actionLabel: { textDecorationLine: 'underline' },

@@ -1,5 +1,6 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 
+import { pressStepButton, submitDrillAnswer } from '../support/drill-actions';
 import { createCompleteDraft } from '../support/library-fixtures';
 import { passDrills } from '../support/progress-fixtures';
 import {
@@ -37,6 +38,17 @@ test('announces a goal met in the Editor only after the Editor closes', async ()
   await advanceTime(1000);
 
   expect(screen.getByText(GOAL_MESSAGE)).toBeOnTheScreen();
+});
+
+test('announces nothing during a drill session', async () => {
+  await renderApp(await createTestServices(), '/drill-session?technique=hedges');
+  await pressStepButton('Start');
+
+  await submitDrillAnswer();
+  await advanceTime(1000);
+
+  expect(screen.getByText('All conditions met')).toBeOnTheScreen();
+  expect(screen.queryByText(GOAL_MESSAGE)).toBeNull();
 });
 
 test('waits until an Undo toast has expired', async () => {

@@ -42,7 +42,7 @@ export function AccuracyBar({
       onPress={() => router.navigate(getDrillSessionRoute(technique))}
       style={styles.row}
     >
-      <Text variant="caption" style={{ width: NAME_WIDTH * fontScale }}>
+      <Text variant="caption" style={{ width: NAME_WIDTH * fontScale, maxWidth: '100%' }}>
         {name}
       </Text>
       <View style={styles.measurement}>

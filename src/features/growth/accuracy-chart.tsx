@@ -43,4 +43,4 @@ export function AccuracyChart({
   );
 }
 
-const styles = StyleSheet.create({ card: { gap: 4, paddingBottom: 8 } });
+const styles = StyleSheet.create({ card: { gap: 8, paddingBottom: 12 } });

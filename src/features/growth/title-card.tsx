@@ -18,7 +18,7 @@ import { CardHeader } from './card-header';
 /** A seal is Hangul in either interface language. */
 const SEAL_TEXTS: Record<WriterTitle['id'], string> = {
   novice: '초심',
-  apprentice: '견습',
+  apprentice: '문하',
   craftsman: '장인',
   stylist: '문장',
   master: '대가',

@@ -25,10 +25,9 @@ export function DeleteAllDialog({ onClose }: { onClose: () => void }): ReactNode
       confirmLabel={t('settings.deleteAll.confirm')}
       isConfirmDisabled={toSearchText(typedText).trim() !== toSearchText(word)}
       isBusy={deleteAllData.isPending}
-      onConfirm={deleteAllData.run}
+      onConfirm={deleteAllData.mutate}
       onClose={closeUnlessDeleting}
     >
-      <Notice tone="info" message={t('settings.deleteAll.kept')} />
       <TextField
         label={t('settings.deleteAll.inputLabel', { word })}
         autoComplete="off"
@@ -36,6 +35,11 @@ export function DeleteAllDialog({ onClose }: { onClose: () => void }): ReactNode
         returnKeyType="done"
         onChangeText={setTypedText}
       />
+      {deleteAllData.isError ? (
+        <Notice tone="error" message={t('settings.deleteAll.failed')} />
+      ) : (
+        <Notice tone="info" message={t('settings.deleteAll.kept')} />
+      )}
     </Dialog>
   );
 }

@@ -56,7 +56,7 @@ export const growthCatalog = defineCatalog({
     title: {
       names: {
         novice: '초심자',
-        apprentice: '견습생',
+        apprentice: '문하생',
         craftsman: '장인',
         stylist: '문장가',
         master: '문장의 대가',
@@ -94,8 +94,8 @@ export const growthCatalog = defineCatalog({
       hint: '이 기법 훈련을 시작해요',
     },
     milestone: {
-      goal_other: '오늘 목표를 채웠어요. {{count, number}}일째예요.',
-      title: '새 칭호를 얻었어요: {{title}}',
+      goal_other: '오늘 목표를 채웠어요. {{count, number}}일째 쓰고 있어요.',
+      title: '‘{{title}}’ 칭호를 얻었어요.',
     },
   },
 });
