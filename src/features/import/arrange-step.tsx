@@ -1,0 +1,162 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { getSkeletonSlot } from '@/catalog/skeletons';
+import type { ImportedDraft } from '@/domain/drafts/parse-draft-text';
+import type { ArrangedSlot } from '@/domain/drafts/slot-boundaries';
+import { type Genre, GENRES } from '@/domain/genre';
+import type { SlotKey } from '@/domain/skeleton';
+import { useServices } from '@/providers/services-context';
+import { useAction } from '@/providers/use-action';
+import { useLanguage } from '@/providers/use-language';
+import { createDraft } from '@/services/pieces/create-draft';
+import { Button } from '@/ui/button';
+import { ExpandButton } from '@/ui/expand-button';
+import { ScreenFooter } from '@/ui/screen-footer';
+import { SegmentedControl } from '@/ui/segmented-control';
+import { StackHeader } from '@/ui/stack-header';
+import { Text } from '@/ui/text';
+import { TextField } from '@/ui/text-field';
+import { VirtualList } from '@/ui/virtual-list';
+
+import { CardSection } from './card-section';
+import { DraftLineRow } from './draft-line-row';
+import { type ArrangeRow, type LineRow, listArrangeRows } from './list-arrange-rows';
+import { SlotHeaderRow } from './slot-header-row';
+import { SlotPickerSheet } from './slot-picker-sheet';
+import { useArrangement } from './use-arrangement';
+
+interface ArrangeStepProps {
+  draft: ImportedDraft;
+  title: string;
+  onChangeTitle: (title: string) => void;
+  onBack: () => void;
+  onCreated: (pieceId: string) => void;
+}
+
+export function ArrangeStep({
+  draft,
+  title,
+  onChangeTitle,
+  onBack,
+  onCreated,
+}: ArrangeStepProps): ReactNode {
+  const { t } = useTranslation();
+  const services = useServices();
+  const [initialTitle] = useState(title);
+  const [genre, setGenre] = useState<Genre>('essay');
+  const [expandedSlotKeys, setExpandedSlotKeys] = useState<SlotKey[]>([]);
+  const [selectedLine, setSelectedLine] = useState<LineRow | null>(null);
+  const { slots, lineCount, moveLine, moveSlotStart } = useArrangement(draft, genre);
+  const importAction = useAction(async () =>
+    onCreated(await createDraft(services, { genre, title, slots })),
+  );
+
+  function toggleSlot(slotKey: SlotKey): void {
+    setExpandedSlotKeys((keys) =>
+      keys.includes(slotKey) ? keys.filter((key) => key !== slotKey) : [...keys, slotKey],
+    );
+  }
+
+  function renderRow(row: ArrangeRow): ReactNode {
+    switch (row.kind) {
+      case 'header':
+        return (
+          <SlotHeaderRow
+            slot={row.slot}
+            lineCount={lineCount}
+            onMoveStart={(offset) => moveSlotStart(row.slot, offset)}
+          />
+        );
+      case 'line':
+        return (
+          <DraftLineRow
+            row={row}
+            onPress={slots.length > 1 ? () => setSelectedLine(row) : undefined}
+          />
+        );
+      case 'toggle':
+        return (
+          <CardSection position="middle">
+            <ExpandButton
+              label={
+                row.isExpanded
+                  ? t('import.arrange.collapse')
+                  : t('import.arrange.showHidden', { lineCount: row.lineCount })
+              }
+              isExpanded={row.isExpanded}
+              onPress={() => toggleSlot(row.slotKey)}
+            />
+          </CardSection>
+        );
+    }
+  }
+
+  return (
+    <>
+      <StackHeader title={t('import.arrange.title')} onBack={onBack} />
+      <VirtualList
+        data={listArrangeRows(slots, expandedSlotKeys)}
+        keyExtractor={(row) => row.key}
+        renderItem={({ item }) => renderRow(item)}
+        ListHeaderComponent={
+          <View style={styles.form}>
+            <TextField
+              label={t('editor.title')}
+              variant="literature"
+              defaultValue={initialTitle}
+              placeholder={t('import.arrange.titlePlaceholder')}
+              enterKeyHint="done"
+              onChangeText={onChangeTitle}
+            />
+            <SegmentedControl
+              label={t('import.arrange.genre')}
+              options={GENRES}
+              value={genre}
+              getOptionLabel={(option) => t(`common.genre.${option}`)}
+              onChange={setGenre}
+            />
+            {slots.length > 1 && (
+              <Text variant="caption" color="textSecondary">
+                {t('import.arrange.instructions')}
+              </Text>
+            )}
+          </View>
+        }
+      />
+      <ScreenFooter>
+        <EmptySlotSummary slots={slots} />
+        <Button
+          label={t('import.arrange.confirm')}
+          isBusy={importAction.isPending}
+          onPress={() => importAction.run()}
+        />
+      </ScreenFooter>
+      {selectedLine && (
+        <SlotPickerSheet
+          line={selectedLine}
+          slots={slots}
+          onSelect={(slotIndex) => moveLine(selectedLine.lineIndex, slotIndex)}
+          onClose={() => setSelectedLine(null)}
+        />
+      )}
+    </>
+  );
+}
+
+function EmptySlotSummary({ slots }: { slots: ArrangedSlot[] }): ReactNode {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const labels = slots
+    .filter(({ lines }) => lines.length === 0)
+    .map(({ slotKey }) => getSkeletonSlot(slotKey, language).label);
+  if (labels.length === 0) return null;
+  return (
+    <Text variant="caption" color="textSecondary" align="center" numberOfLines={2}>
+      {t('editor.emptySlots', { labels: labels.join(', ') })}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({ form: { gap: 12, paddingTop: 4 } });
