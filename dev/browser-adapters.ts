@@ -31,6 +31,12 @@ function pickFile(): Promise<PickedFile | null> {
   });
 }
 
+/** A store account outlives the app. Without this, a reload would look like a refund. */
+function persistStoreAccount({ billing }: FakeAdapters): void {
+  if (localStorage.getItem('ownership') === 'purchased') billing.ownership = 'purchased';
+  addEventListener('pagehide', () => localStorage.setItem('ownership', billing.ownership));
+}
+
 /** Returns the test stand-ins, connected to the browser wherever it has an equivalent. */
 export function createBrowserAdapters(): FakeAdapters {
   const adapters = createFakeAdapters();
@@ -40,6 +46,7 @@ export function createBrowserAdapters(): FakeAdapters {
   document.addEventListener('visibilitychange', () =>
     adapters.appLifecycle.setActive(!document.hidden),
   );
+  persistStoreAccount(adapters);
 
   return {
     ...adapters,

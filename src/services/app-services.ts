@@ -5,6 +5,7 @@ import { openDatabase } from '@/storage/database';
 import { getSettings } from '@/storage/settings-repository';
 
 import { type AdStartup, createAdStartup } from './ads/ad-startup';
+import { createSkippedDrills, type SkippedDrills } from './drills/skipped-drills';
 import { discardUntouchedDrafts } from './pieces/close-piece';
 import {
   createPieceSessionRegistry,
@@ -12,12 +13,14 @@ import {
 } from './pieces/piece-session-registry';
 import { type AdRemoval, startAdRemoval } from './purchase/ad-removal';
 import type { ServiceContext } from './service-context';
+import { purgeExpiredTrash } from './trash/purge-trash';
 
 /** Everything that lives as long as the process. */
 export interface AppServices extends ServiceContext {
   adRemoval: AdRemoval;
   adStartup: AdStartup;
   pieceSessions: PieceSessionRegistry;
+  skippedDrills: SkippedDrills;
   /** The settings at launch, so that the first frame has the right theme and language. */
   initialSettings: Settings;
 }
@@ -35,7 +38,7 @@ export async function createAppServices(
   });
 
   // Cleanup runs again at the next launch, so a full disk must not keep the app from opening.
-  await Promise.allSettled([discardUntouchedDrafts(context)]);
+  await Promise.allSettled([discardUntouchedDrafts(context), purgeExpiredTrash(context)]);
 
   const initialSettings = await context.database.read(getSettings);
 
@@ -47,6 +50,7 @@ export async function createAppServices(
     adRemoval,
     adStartup: createAdStartup(context),
     pieceSessions,
+    skippedDrills: createSkippedDrills(),
     initialSettings,
   };
 }

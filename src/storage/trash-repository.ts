@@ -1,30 +1,54 @@
-import { and, asc, eq, isNotNull, notExists } from 'drizzle-orm';
+import { and, eq, exists, isNotNull, notExists, or, sql, type SQLWrapper } from 'drizzle-orm';
+
+import type { TrashItem } from '@/domain/trash';
 
 import type { Connection } from './database';
 import { detachedPieces, pieces, works } from './schema';
 
-export type DetachedPiece = typeof detachedPieces.$inferSelect;
+function selectDetachedPiecesOfWork(connection: Connection): SQLWrapper {
+  return connection.select().from(detachedPieces).where(eq(detachedPieces.workId, works.id));
+}
 
-export function listDetachedPieces(
-  connection: Connection,
-  workId: string,
-): Promise<DetachedPiece[]> {
+function listTrashedPieces(connection: Connection): Promise<TrashItem[]> {
   return connection
-    .select()
-    .from(detachedPieces)
-    .where(eq(detachedPieces.workId, workId))
-    .orderBy(asc(detachedPieces.orderIndex));
+    .select({
+      kind: sql<'piece'>`'piece'`,
+      id: pieces.id,
+      title: pieces.displayTitle,
+      genre: pieces.genre,
+      characterCount: pieces.characterCount,
+      deletedAt: sql<string>`${pieces.deletedAt}`,
+    })
+    .from(pieces)
+    .where(and(isNotNull(pieces.deletedAt), eq(pieces.isDeletedWithWork, false)));
 }
 
-export async function insertDetachedPiece(
-  connection: Connection,
-  detachedPiece: DetachedPiece,
-): Promise<void> {
-  await connection.insert(detachedPieces).values(detachedPiece);
+/** A work that only followed its last piece is not an item: restoring that piece restores it. */
+function listTrashedWorks(connection: Connection): Promise<TrashItem[]> {
+  return connection
+    .select({
+      kind: sql<'work'>`'work'`,
+      id: works.id,
+      title: works.title,
+      genre: works.genre,
+      characterCount: sql<number>`coalesce(sum(${pieces.characterCount}), 0)`,
+      deletedAt: sql<string>`${works.deletedAt}`,
+    })
+    .from(works)
+    .leftJoin(pieces, and(eq(pieces.workId, works.id), eq(pieces.isDeletedWithWork, true)))
+    .where(
+      and(
+        isNotNull(works.deletedAt),
+        or(isNotNull(pieces.id), exists(selectDetachedPiecesOfWork(connection))),
+      ),
+    )
+    .groupBy(works.id);
 }
 
-export async function deleteDetachedPiece(connection: Connection, pieceId: string): Promise<void> {
-  await connection.delete(detachedPieces).where(eq(detachedPieces.pieceId, pieceId));
+/** Lists the trash, most recently deleted first. */
+export async function listTrashItems(connection: Connection): Promise<TrashItem[]> {
+  const items = [...(await listTrashedWorks(connection)), ...(await listTrashedPieces(connection))];
+  return items.sort((left, right) => Date.parse(right.deletedAt) - Date.parse(left.deletedAt));
 }
 
 export async function restorePiecesDeletedWithWork(
@@ -37,6 +61,21 @@ export async function restorePiecesDeletedWithWork(
     .where(and(eq(pieces.workId, workId), eq(pieces.isDeletedWithWork, true)));
 }
 
+/** Permanently deletes `item`, unless it has been restored since it was listed. */
+export async function deleteTrashItem(
+  connection: Connection,
+  { kind, id }: TrashItem,
+): Promise<void> {
+  if (kind === 'piece') {
+    await connection.delete(pieces).where(and(eq(pieces.id, id), isNotNull(pieces.deletedAt)));
+    return;
+  }
+  await connection
+    .delete(pieces)
+    .where(and(eq(pieces.workId, id), eq(pieces.isDeletedWithWork, true)));
+  await connection.delete(works).where(and(eq(works.id, id), isNotNull(works.deletedAt)));
+}
+
 /** Permanently deletes the trashed works that no piece could be restored into. */
 export async function deleteUnreferencedWorks(connection: Connection): Promise<void> {
   await connection
@@ -45,9 +84,7 @@ export async function deleteUnreferencedWorks(connection: Connection): Promise<v
       and(
         isNotNull(works.deletedAt),
         notExists(connection.select().from(pieces).where(eq(pieces.workId, works.id))),
-        notExists(
-          connection.select().from(detachedPieces).where(eq(detachedPieces.workId, works.id)),
-        ),
+        notExists(selectDetachedPiecesOfWork(connection)),
       ),
     );
 }

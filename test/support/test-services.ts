@@ -32,7 +32,7 @@ export async function createTestServices({
   return { ...services, ...adapters, driver };
 }
 
-/** Starts a new process at the same time, on what `services` has committed at this instant. */
+/** Starts a new process on what `services` has committed, with the same clock and store account. */
 export function restartServices(
   services: TestServices,
   configureAdapters?: TestServicesOptions['configureAdapters'],
@@ -41,6 +41,7 @@ export function restartServices(
     fileBytes: services.driver.exportFile(),
     configureAdapters(adapters) {
       adapters.clock = services.clock;
+      adapters.billing.ownership = services.billing.ownership;
       configureAdapters?.(adapters);
     },
   });

@@ -1,6 +1,6 @@
 import { toTimestamp } from '@/domain/time';
+import { insertDetachedPiece } from '@/storage/detached-piece-repository';
 import { getActivePiece, listWorkPieces, updatePiece } from '@/storage/piece-repository';
-import { insertDetachedPiece } from '@/storage/trash-repository';
 import { getActiveWork, updateWork } from '@/storage/work-repository';
 
 import type { ServiceContext } from '../service-context';

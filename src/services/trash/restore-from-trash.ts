@@ -1,11 +1,8 @@
 import { getSlotKeys } from '@/domain/skeleton';
 import type { Connection } from '@/storage/database';
+import { deleteDetachedPiece, listDetachedPieces } from '@/storage/detached-piece-repository';
 import { findPiece, listWorkPieces, type PieceRow, updatePiece } from '@/storage/piece-repository';
-import {
-  deleteDetachedPiece,
-  listDetachedPieces,
-  restorePiecesDeletedWithWork,
-} from '@/storage/trash-repository';
+import { restorePiecesDeletedWithWork } from '@/storage/trash-repository';
 import { updateWork } from '@/storage/work-repository';
 
 import type { ServiceContext } from '../service-context';
@@ -27,7 +24,8 @@ async function reattachPieces(connection: Connection, workId: string): Promise<v
   }
 }
 
-async function restoreWorkWithPieces(connection: Connection, workId: string): Promise<void> {
+/** The caller renumbers the work's pieces afterwards. */
+export async function untrashWork(connection: Connection, workId: string): Promise<void> {
   await updateWork(connection, workId, { deletedAt: null });
   await restorePiecesDeletedWithWork(connection, workId);
   await reattachPieces(connection, workId);
@@ -36,23 +34,25 @@ async function restoreWorkWithPieces(connection: Connection, workId: string): Pr
 /** Undoes `trashWork`. */
 export function restoreWork({ database, clock }: ServiceContext, workId: string): Promise<void> {
   return database.write(async (connection) => {
-    await restoreWorkWithPieces(connection, workId);
+    await untrashWork(connection, workId);
     await compactWork(connection, workId, clock.getNow());
   });
 }
 
 /** Restores a piece at its former index, with its work. If the work is gone, it becomes a draft. */
-export function restorePiece({ database }: ServiceContext, pieceId: string): Promise<void> {
-  return database.write(async (connection) => {
-    const piece = await findPiece(connection, pieceId);
-    if (!piece?.deletedAt) return;
-    await updatePiece(connection, pieceId, { deletedAt: null, isDeletedWithWork: false });
-    if (piece.workId === null) return updatePiece(connection, pieceId, DETACHED_DRAFT_COLUMNS);
+export async function untrashPiece(connection: Connection, pieceId: string): Promise<void> {
+  const piece = await findPiece(connection, pieceId);
+  if (!piece?.deletedAt) return;
+  await updatePiece(connection, pieceId, { deletedAt: null, isDeletedWithWork: false });
+  if (piece.workId === null) return updatePiece(connection, pieceId, DETACHED_DRAFT_COLUMNS);
 
-    await restoreWorkWithPieces(connection, piece.workId);
-    const otherPieces = (await listWorkPieces(connection, piece.workId)).filter(
-      ({ id }) => id !== pieceId,
-    );
-    await renumberPieces(connection, otherPieces.toSpliced(piece.orderIndex, 0, piece));
-  });
+  await untrashWork(connection, piece.workId);
+  const workPieces = await listWorkPieces(connection, piece.workId);
+  const otherPieces = workPieces.filter(({ id }) => id !== pieceId);
+  await renumberPieces(connection, otherPieces.toSpliced(piece.orderIndex, 0, piece));
+}
+
+/** Undoes `trashPiece`. */
+export function restorePiece({ database }: ServiceContext, pieceId: string): Promise<void> {
+  return database.write((connection) => untrashPiece(connection, pieceId));
 }

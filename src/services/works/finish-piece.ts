@@ -5,9 +5,10 @@ import { findEmptySlotKeys } from '@/domain/drafts/piece-content';
 import { toTimestamp } from '@/domain/time';
 import { parseWorkTitle } from '@/domain/works/work';
 import type { Connection } from '@/storage/database';
+import { deleteDetachedPiece } from '@/storage/detached-piece-repository';
 import { getActivePiece, updatePiece } from '@/storage/piece-repository';
 import { getPieceContent } from '@/storage/slot-text-repository';
-import { deleteDetachedPiece, deleteUnreferencedWorks } from '@/storage/trash-repository';
+import { deleteUnreferencedWorks } from '@/storage/trash-repository';
 import { insertWork, updateWork } from '@/storage/work-repository';
 
 import { recordRevision } from '../revisions/record-revision';
