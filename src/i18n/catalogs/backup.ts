@@ -1,3 +1,110 @@
 import { defineCatalog } from '../define-catalog';
 
-export const backupCatalog = defineCatalog({ en: {}, ko: {} });
+export const backupCatalog = defineCatalog({
+  en: {
+    title: 'Backup and restore',
+    heading: 'The only way to a new phone',
+    introduction:
+      'Your writing is only on this device. It is not in your iCloud or Google backup, so keep a backup file somewhere safe.',
+    create: {
+      title: 'Make a backup file',
+      description:
+        'It holds every piece and work, your learning records and your settings. It does not hold revision history, Trash or ad removal. It is not encrypted.',
+      save: 'Save to a folder',
+      share: 'Share the file',
+      lastSaved: 'Last saved to a folder: {{date}}',
+      neverSaved: 'Not saved to a folder yet',
+      outcome: {
+        saved: 'The backup file is saved.',
+        'share-sheet-closed':
+          'The app cannot tell whether the file was sent. Check that it arrived.',
+        'too-large':
+          'No file was made: it would be over 100 MB, which cannot be restored. Export and delete some works first.',
+        failed: 'The backup failed. Free some storage and try again.',
+      },
+    },
+    restore: {
+      title: 'Restore from a file',
+      description:
+        'Nothing on this device is deleted. Where a piece differs, the newer text stays and the older goes to its revision history.',
+      chooseFile: 'Choose a backup file',
+      previewTitle: 'In this backup',
+      createdAt: 'Made',
+      workCount: 'Works',
+      finishedCount: 'Finished pieces',
+      draftCount: 'Drafts',
+      attemptCount: 'Drill attempts',
+      goalDayCount: 'Days with the goal met',
+      settingsNote: 'Your settings change to those in the backup.',
+      confirm: 'Restore',
+      summary:
+        'Restored.\nPieces added: {{added, number}}\nUpdated: {{replaced, number}}\nNewer on this device: {{kept, number}}\nAlready the same: {{identical, number}}',
+      failure: {
+        'too-large': 'This file is over 100 MB, so it was not read. Nothing changed.',
+        foreign: 'This is not a backup file of this app. Nothing changed.',
+        truncated:
+          'This backup file is cut off or damaged. Copy it to this phone again. Nothing changed.',
+        'newer-version':
+          'A newer version of the app made this backup. Update the app first. Nothing changed.',
+        invalid:
+          'Some records in this backup are missing or altered. Try another backup file. Nothing changed.',
+        unreadable:
+          'The file could not be read. Download it to this phone and choose it again. Nothing changed.',
+        'write-failed': 'The restore failed. Free some storage and try again. Nothing changed.',
+      },
+    },
+  },
+  ko: {
+    title: '백업과 복원',
+    heading: '새 휴대폰으로 가는 하나뿐인 길',
+    introduction:
+      '원고는 이 기기에만 있어요. iCloud나 Google 백업에도 들어가지 않으니, 백업 파일을 안전한 곳에 두세요.',
+    create: {
+      title: '백업 파일 만들기',
+      description:
+        '모든 글과 작품, 학습 기록, 설정을 담아요. 지난 원고와 휴지통, 광고 제거는 담지 않아요. 파일에 암호는 없어요.',
+      save: '폴더에 저장',
+      share: '파일 공유',
+      lastSaved: '폴더에 저장한 날: {{date}}',
+      neverSaved: '아직 폴더에 저장하지 않았어요',
+      outcome: {
+        saved: '백업 파일을 저장했어요.',
+        'share-sheet-closed':
+          '파일을 보냈는지 앱은 알 수 없어요. 보낸 곳에 파일이 있는지 확인해 주세요.',
+        'too-large':
+          '100MB가 넘는 파일은 복원할 수 없어서 만들지 않았어요. 작품 몇 편을 내보낸 뒤 지우고 다시 해 보세요.',
+        failed: '백업하지 못했어요. 저장 공간을 비우고 다시 해 보세요.',
+      },
+    },
+    restore: {
+      title: '파일에서 복원하기',
+      description:
+        '이 기기의 글은 지우지 않아요. 같은 글의 내용이 다르면 나중에 쓴 쪽을 남기고, 먼저 쓴 쪽은 지난 원고에 넣어 둬요.',
+      chooseFile: '백업 파일 고르기',
+      previewTitle: '백업에 담긴 내용',
+      createdAt: '만든 날',
+      workCount: '작품',
+      finishedCount: '완성한 글',
+      draftCount: '쓰고 있는 글',
+      attemptCount: '훈련 기록',
+      goalDayCount: '목표를 채운 날',
+      settingsNote: '설정도 백업에 담긴 대로 바뀌어요.',
+      confirm: '복원하기',
+      summary:
+        '복원했어요.\n가져온 글 {{added, number}}편\n새 내용으로 바꾼 글 {{replaced, number}}편\n이 기기 쪽을 남긴 글 {{kept, number}}편\n이미 같은 글 {{identical, number}}편',
+      failure: {
+        'too-large': '100MB가 넘는 파일이라 읽지 않았어요. 바뀐 내용은 없어요.',
+        foreign: '글쓰기 공방의 백업 파일이 아니에요. 바뀐 내용은 없어요.',
+        truncated:
+          '백업 파일이 중간에 잘렸거나 깨졌어요. 파일을 다시 옮겨 주세요. 바뀐 내용은 없어요.',
+        'newer-version':
+          '새 버전에서 만든 백업이에요. 앱을 먼저 업데이트해 주세요. 바뀐 내용은 없어요.',
+        invalid:
+          '백업 속 기록이 빠졌거나 달라졌어요. 다른 백업 파일을 골라 주세요. 바뀐 내용은 없어요.',
+        unreadable:
+          '파일을 읽지 못했어요. 이 기기에 내려받은 뒤 다시 골라 주세요. 바뀐 내용은 없어요.',
+        'write-failed': '복원하지 못했어요. 저장 공간을 비우고 다시 해 보세요. 바뀐 내용은 없어요.',
+      },
+    },
+  },
+});

@@ -1,0 +1,74 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { Backup } from '@/domain/backup/backup-format';
+import { useDateFormat } from '@/providers/use-date-format';
+import { useLanguage } from '@/providers/use-language';
+import { Button } from '@/ui/button';
+import { Card } from '@/ui/card';
+import { Sheet } from '@/ui/sheet';
+import { Text } from '@/ui/text';
+
+interface BackupPreviewSheetProps {
+  backup: Backup;
+  onConfirm: () => void;
+  onClose: () => void;
+}
+
+export function BackupPreviewSheet({
+  backup,
+  onConfirm,
+  onClose,
+}: BackupPreviewSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const { formatDate } = useDateFormat();
+  const formatCount = (records: readonly unknown[]): string =>
+    records.length.toLocaleString(language);
+  const rows = [
+    { label: t('backup.restore.createdAt'), value: formatDate(backup.createdAt) },
+    { label: t('backup.restore.workCount'), value: formatCount(backup.works) },
+    {
+      label: t('backup.restore.finishedCount'),
+      value: formatCount(backup.pieces.filter((piece) => piece.status === 'finished')),
+    },
+    {
+      label: t('backup.restore.draftCount'),
+      value: formatCount(backup.pieces.filter((piece) => piece.status === 'draft')),
+    },
+    { label: t('backup.restore.attemptCount'), value: formatCount(backup.drillAttempts) },
+    {
+      label: t('backup.restore.goalDayCount'),
+      value: formatCount(backup.dailyLogs.filter((log) => log.goalMet)),
+    },
+  ];
+
+  return (
+    <Sheet
+      title={t('backup.restore.previewTitle')}
+      onClose={onClose}
+      footer={<Button label={t('backup.restore.confirm')} onPress={onConfirm} />}
+    >
+      <Card variant="inset" style={styles.table}>
+        {rows.map(({ label, value }) => (
+          <View key={label} accessible aria-label={`${label}: ${value}`} style={styles.row}>
+            <Text color="textSecondary" style={styles.label}>
+              {label}
+            </Text>
+            <Text variant="label">{value}</Text>
+          </View>
+        ))}
+      </Card>
+      <Text variant="caption" color="textSecondary">
+        {t('backup.restore.settingsNote')}
+      </Text>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  table: { gap: 10, marginTop: 4, marginBottom: 12 },
+  row: { flexDirection: 'row', gap: 12 },
+  label: { flex: 1 },
+});

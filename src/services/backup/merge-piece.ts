@@ -1,0 +1,90 @@
+import type { DateTime } from 'luxon';
+
+import type { BackupPiece } from '@/domain/backup/backup-format';
+import { hasText, isSameContent, type PieceContent } from '@/domain/drafts/piece-content';
+import { summarizePiece } from '@/domain/drafts/summarize-piece';
+import { toTimestamp } from '@/domain/time';
+import { hasBackupRevision } from '@/storage/backup-repository';
+import type { Connection } from '@/storage/database';
+import { insertPiece, type PieceRow, updatePiece } from '@/storage/piece-repository';
+import { insertRevision } from '@/storage/revision-repository';
+import { getPieceContent, upsertSlotTexts } from '@/storage/slot-text-repository';
+
+import { deriveContentColumns, storePieceContent } from '../pieces/store-piece-content';
+import { exemptSentences } from '../progress/credit-sentences';
+
+/** `replaced`: the backup's text was newer. `kept`: the device's text was newer. */
+export type PieceMergeOutcome = 'added' | 'replaced' | 'kept' | 'identical';
+
+async function keepOlderContent(
+  connection: Connection,
+  pieceId: string,
+  content: PieceContent,
+  now: DateTime<true>,
+): Promise<void> {
+  if (!hasText(content) || (await hasBackupRevision(connection, pieceId, content))) return;
+  const { characterCount } = summarizePiece(content, null);
+  await insertRevision(connection, {
+    pieceId,
+    reason: 'backup-restore',
+    content,
+    characterCount,
+    createdAt: toTimestamp(now),
+  });
+}
+
+async function mergeContent(
+  connection: Connection,
+  piece: PieceRow,
+  { id: pieceId, title, slots, lastSlotKey, updatedAt }: BackupPiece,
+  now: DateTime<true>,
+): Promise<PieceMergeOutcome> {
+  const content = { title, slots };
+  const previousContent = await getPieceContent(connection, piece);
+  if (isSameContent(content, previousContent)) return 'identical';
+  if (updatedAt <= piece.updatedAt) {
+    await keepOlderContent(connection, pieceId, content, now);
+    return 'kept';
+  }
+
+  await keepOlderContent(connection, pieceId, previousContent, now);
+  await storePieceContent(connection, { piece, previousContent, content, lastSlotKey, updatedAt });
+  await exemptSentences(connection, {
+    pieceId,
+    date: now.toISODate(),
+    previousSlots: previousContent.slots,
+    slots,
+  });
+  return 'replaced';
+}
+
+/**
+ * Adds `backupPiece`, or merges it with `storedPiece`: the newer text wins and the older becomes a
+ * revision. A stored piece stays in its work, and joins the backup's only if it has none.
+ */
+export async function mergePiece(
+  connection: Connection,
+  backupPiece: BackupPiece,
+  storedPiece: PieceRow | undefined,
+  now: DateTime<true>,
+): Promise<PieceMergeOutcome> {
+  const { slots, ...columns } = backupPiece;
+  const { id, workId, orderIndex, status, finishedAt, lastSlotKey } = columns;
+  if (!storedPiece) {
+    await insertPiece(connection, {
+      ...columns,
+      ...deriveContentColumns(backupPiece, lastSlotKey),
+      hasHeldText: true,
+    });
+    await upsertSlotTexts(connection, id, slots);
+    return 'added';
+  }
+
+  const outcome = await mergeContent(connection, storedPiece, backupPiece, now);
+  if (storedPiece.workId === null && workId !== null)
+    await updatePiece(connection, id, { workId, orderIndex });
+  if (storedPiece.status === 'draft' && status === 'finished' && outcome !== 'kept') {
+    await updatePiece(connection, id, { status, finishedAt });
+  }
+  return outcome;
+}

@@ -1,0 +1,144 @@
+import { and, eq, getTableColumns, isNull, sql } from 'drizzle-orm';
+
+import type { Backup } from '@/domain/backup/backup-format';
+import { fillSkeleton, type PieceContent, type SlotText } from '@/domain/drafts/piece-content';
+
+import type { Connection } from './database';
+import { IS_LISTED_PIECE, type PieceRow } from './piece-repository';
+import {
+  dailyLogs,
+  drillAttempts,
+  flagCounts,
+  flagDismissals,
+  pieces,
+  readingStates,
+  revisions,
+  slotTexts,
+  works,
+} from './schema';
+
+/** Keeps an insert below SQLite's limit of 32,766 parameters. */
+const BATCH_ROW_COUNT = 500;
+
+type LearningRecords = Pick<
+  Backup,
+  'flagDismissals' | 'flagCounts' | 'drillAttempts' | 'dailyLogs' | 'readingStates'
+>;
+
+/** Reads the works and listed pieces outside the trash. */
+export async function readLibrary(
+  connection: Connection,
+): Promise<Pick<Backup, 'works' | 'pieces'>> {
+  const slotRows = await connection
+    .select({ pieceId: slotTexts.pieceId, slotKey: slotTexts.slotKey, text: slotTexts.text })
+    .from(slotTexts);
+  const slotsByPieceId = new Map<string, SlotText[]>();
+  for (const row of slotRows)
+    slotsByPieceId.set(row.pieceId, [...(slotsByPieceId.get(row.pieceId) ?? []), row]);
+
+  const pieceRows = await connection
+    .select()
+    .from(pieces)
+    .where(IS_LISTED_PIECE)
+    .orderBy(pieces.id);
+  return {
+    works: await connection.select().from(works).where(isNull(works.deletedAt)).orderBy(works.id),
+    pieces: pieceRows.map((piece) => ({
+      ...piece,
+      slots: fillSkeleton(piece.genre, slotsByPieceId.get(piece.id) ?? []),
+    })),
+  };
+}
+
+export async function readLearningRecords(connection: Connection): Promise<LearningRecords> {
+  return {
+    flagDismissals: await connection
+      .select(getTableColumns(flagDismissals))
+      .from(flagDismissals)
+      .innerJoin(pieces, and(eq(pieces.id, flagDismissals.pieceId), IS_LISTED_PIECE)),
+    flagCounts: await connection
+      .select(getTableColumns(flagCounts))
+      .from(flagCounts)
+      .innerJoin(pieces, and(eq(pieces.id, flagCounts.pieceId), IS_LISTED_PIECE)),
+    drillAttempts: await connection.select().from(drillAttempts),
+    dailyLogs: await connection.select().from(dailyLogs),
+    readingStates: await connection.select().from(readingStates),
+  };
+}
+
+async function insertInBatches<Row>(
+  rows: readonly Row[],
+  insertBatch: (batch: Row[]) => Promise<unknown>,
+): Promise<void> {
+  for (let index = 0; index < rows.length; index += BATCH_ROW_COUNT) {
+    await insertBatch(rows.slice(index, index + BATCH_ROW_COUNT));
+  }
+}
+
+/** Adds `records` to those stored. No count decreases, and no met day or read mark is lost. */
+export async function mergeLearningRecords(
+  connection: Connection,
+  records: LearningRecords,
+): Promise<void> {
+  await insertInBatches(records.flagDismissals, (batch) =>
+    connection.insert(flagDismissals).values(batch).onConflictDoNothing(),
+  );
+  await insertInBatches(records.flagCounts, (batch) =>
+    connection.insert(flagCounts).values(batch).onConflictDoNothing(),
+  );
+  await insertInBatches(records.drillAttempts, (batch) =>
+    connection.insert(drillAttempts).values(batch).onConflictDoNothing(),
+  );
+  await insertInBatches(records.dailyLogs, (batch) =>
+    connection
+      .insert(dailyLogs)
+      .values(batch)
+      .onConflictDoUpdate({
+        target: dailyLogs.date,
+        set: {
+          drillsDone: sql`max(drills_done, excluded.drills_done)`,
+          sentencesWritten: sql`max(sentences_written, excluded.sentences_written)`,
+          goalMet: sql`max(goal_met, excluded.goal_met)`,
+        },
+      }),
+  );
+  await insertInBatches(records.readingStates, (batch) =>
+    connection
+      .insert(readingStates)
+      .values(batch)
+      .onConflictDoUpdate({
+        target: readingStates.textId,
+        set: { readAt: sql`coalesce(read_at, excluded.read_at)` },
+      }),
+  );
+}
+
+/** Includes the pieces in the trash. */
+export async function getPiecesById(connection: Connection): Promise<Map<string, PieceRow>> {
+  return new Map((await connection.select().from(pieces)).map((piece) => [piece.id, piece]));
+}
+
+/** Includes the works in the trash. */
+export async function getWorksById(
+  connection: Connection,
+): Promise<Map<string, typeof works.$inferSelect>> {
+  return new Map((await connection.select().from(works)).map((work) => [work.id, work]));
+}
+
+export async function hasBackupRevision(
+  connection: Connection,
+  pieceId: string,
+  content: PieceContent,
+): Promise<boolean> {
+  const matches = await connection
+    .select({ id: revisions.id })
+    .from(revisions)
+    .where(
+      and(
+        eq(revisions.pieceId, pieceId),
+        eq(revisions.reason, 'backup-restore'),
+        eq(revisions.content, content),
+      ),
+    );
+  return matches.length > 0;
+}
