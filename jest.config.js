@@ -12,7 +12,8 @@ module.exports = {
       displayName: 'logic',
       testMatch: ['<rootDir>/**/*.test.ts'],
       testPathIgnorePatterns: ['/node_modules/', '<rootDir>/src/platform/native/'],
-      transform: { '\\.tsx?$': babelTransform },
+      transform: { '\\.[jt]sx?$': babelTransform },
+      transformIgnorePatterns: ['/node_modules/(?!@formatjs)'],
       moduleNameMapper,
     },
     {

@@ -6,7 +6,10 @@ export interface Marks {
   closing: string;
 }
 
-/** Puts `marks` around `selection`. The caret goes between an empty pair, and otherwise after it. */
+/**
+ * Puts `marks` around `selection`. The caret goes between an empty pair, and otherwise after it.
+ * A caret that is just before the pair's closing mark steps over it instead.
+ */
 export function insertMarks(
   text: string,
   selection: Span,
@@ -15,6 +18,9 @@ export function insertMarks(
   const selectedText = text.slice(selection.start, selection.end);
   const prefix = text.slice(0, selection.start) + opening + selectedText;
   const isEmptyPair = opening !== '' && selectedText === '';
+  if (isEmptyPair && text.startsWith(closing, selection.end)) {
+    return { text, caretIndex: selection.end + closing.length };
+  }
   return {
     text: prefix + closing + text.slice(selection.end),
     caretIndex: prefix.length + (isEmptyPair ? 0 : closing.length),

@@ -17,7 +17,7 @@ const UNCOMMON_CHARACTER = /[^\n -~가-힣ㄱ-ㅣ·\u2010-\u2027\u3001-\u3011]/;
 
 /** A run that normalizes independently of its neighbours: CRLF, or a base with its combiners. */
 const CLUSTER = new RegExp(
-  `\\r\\n|[^](?:[${ZERO_WIDTH_CHARACTERS}]?[\\u1160-\\u11FF\\p{M}])*`,
+  `\\r\\n|[^](?:[${ZERO_WIDTH_CHARACTERS}]{0,8}[\\u1160-\\u11FF\\p{M}])*`,
   'gu',
 );
 

@@ -41,11 +41,11 @@ export function savePiece(
         now,
       );
     }
-    if (isSameContent(content, previousContent)) return;
+    if (isSameContent(content, previousContent) && deletionSnapshots.length === 0) return;
 
     const updatedAt = toTimestamp(now);
     await storePieceContent(connection, {
-      piece,
+      piece: { ...piece, hasHeldText: piece.hasHeldText || deletionSnapshots.length > 0 },
       previousContent,
       content,
       lastSlotKey,
