@@ -1,4 +1,4 @@
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 
 import type { DailyLog } from '@/domain/progress/daily-log';
 
@@ -18,10 +18,11 @@ export async function upsertDailyLog(connection: Connection, log: DailyLog): Pro
     .onConflictDoUpdate({ target: dailyLogs.date, set: log });
 }
 
+/** Aggregates in SQL, because converting one row per date costs more than the query. */
 export async function listGoalMetDates(connection: Connection): Promise<string[]> {
-  const logs = await connection
-    .select({ date: dailyLogs.date })
+  const [row] = await connection
+    .select({ joinedDates: sql<string | null>`group_concat(${dailyLogs.date})` })
     .from(dailyLogs)
     .where(eq(dailyLogs.goalMet, true));
-  return logs.map((log) => log.date);
+  return row?.joinedDates?.split(',') ?? [];
 }
