@@ -51,7 +51,7 @@ function AnswerLimit({ kind, limit, actual }: AnswerLimitProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  limits: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 16, rowGap: 4, paddingTop: 10 },
+  limits: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 16, rowGap: 4 },
   limit: { flexDirection: 'row', flexShrink: 1, alignItems: 'center', gap: 6 },
   text: { flexShrink: 1 },
 });

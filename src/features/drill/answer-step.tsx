@@ -107,6 +107,6 @@ export function AnswerStep({ step, onChangeAnswer, onSkip, onSubmit }: AnswerSte
 const useStyles = createThemedStyles(({ colors }) => ({
   content: { gap: 20, paddingHorizontal: SCREEN_MARGIN, paddingBottom: 16 },
   bar: { backgroundColor: colors.background },
-  status: { paddingHorizontal: SCREEN_MARGIN },
+  status: { paddingHorizontal: SCREEN_MARGIN, paddingTop: 8 },
   mainButton: { flexGrow: 1 },
 }));

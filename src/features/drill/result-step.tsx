@@ -63,7 +63,11 @@ export function ResultStep({
         </View>
       </ScrollView>
       <StepFooter style={styles.footer}>
-        <Button variant="secondary" {...(grade.passed ? tryAgainAction : nextAction)} />
+        <Button
+          variant="secondary"
+          {...(grade.passed ? tryAgainAction : nextAction)}
+          style={styles.secondaryButton}
+        />
         <Button {...(grade.passed ? nextAction : tryAgainAction)} style={styles.mainButton} />
       </StepFooter>
     </>
@@ -83,5 +87,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     boxShadow: SHADOWS.sheet,
   },
   footer: { backgroundColor: colors.surface },
+  secondaryButton: { minWidth: 88 },
   mainButton: { flexGrow: 1 },
 }));

@@ -22,7 +22,7 @@ export const drillCatalog = defineCatalog({
     },
     card: {
       progress: '{{passedCount}} of {{totalCount}} passed',
-      accuracy: '{{percent}}% correct',
+      accuracy: '{{percent}}% right',
       notStarted: 'Not started',
       completed: 'Done · Review',
     },
