@@ -30,7 +30,7 @@ export function TrashListItem({
     showToast({ message: t('trash.restored', { title }) });
   });
   const details = [
-    t(`trash.kind.${item.kind}`),
+    ...(item.kind === 'work' ? [t('trash.work')] : []),
     t(`common.genre.${item.genre}`),
     t('common.characterCount', { count: item.characterCount }),
     t('trash.remainingDays', {

@@ -4,7 +4,7 @@ export const trashCatalog = defineCatalog({
   en: {
     title: 'Trash',
     retention: 'Deleted pieces and works stay here for 30 days.',
-    kind: { piece: 'Piece', work: 'Work' },
+    work: 'Work',
     remainingDays_one: '{{count}} day left',
     remainingDays_other: '{{count}} days left',
     restore: 'Restore',
@@ -23,7 +23,7 @@ export const trashCatalog = defineCatalog({
   ko: {
     title: '휴지통',
     retention: '지운 글과 작품은 30일 동안 여기에 남아요.',
-    kind: { piece: '글', work: '작품' },
+    work: '작품',
     remainingDays_other: '{{count}}일 남음',
     restore: '되살리기',
     restoreItem: '{{title}} 되살리기',

@@ -2,6 +2,7 @@ import type { Backup, BackupPiece } from '@/domain/backup/backup-format';
 import type { Work } from '@/domain/works/work';
 import { getPiecesById, getWorksById } from '@/storage/backup-repository';
 import type { Connection } from '@/storage/database';
+import { deleteDetachedPiece } from '@/storage/detached-piece-repository';
 import { listWorkPieces, type PieceRow } from '@/storage/piece-repository';
 import { insertWork, updateWork } from '@/storage/work-repository';
 
@@ -31,6 +32,11 @@ export async function prepareWorks(
   const usedWorkIds = new Set(
     backup.pieces.map((piece) => storedPieces.get(piece.id)?.workId ?? piece.workId),
   );
+
+  // A piece that joins its work in the backup must not be reattached to a trashed work as well.
+  for (const { id, workId } of backup.pieces) {
+    if (workId && storedPieces.get(id)?.workId === null) await deleteDetachedPiece(connection, id);
+  }
 
   const plans: WorkMergePlan[] = [];
   for (const work of backup.works.filter(({ id }) => usedWorkIds.has(id))) {

@@ -2,6 +2,7 @@ import type { Backup } from '@/domain/backup/backup-format';
 import { getPiecesById, mergeLearningRecords } from '@/storage/backup-repository';
 import type { Connection } from '@/storage/database';
 import { getSettings, updateSettings } from '@/storage/settings-repository';
+import { deleteUnreferencedWorks } from '@/storage/trash-repository';
 
 import type { AppServices } from '../app-services';
 import { recordDailyActivity } from '../progress/record-daily-activity';
@@ -57,6 +58,7 @@ export async function restoreBackup(
       summary[untrashedPieceIds.has(piece.id) ? 'added' : outcome] += 1;
     }
     for (const plan of workPlans) await applyWorkPlan(connection, plan);
+    await deleteUnreferencedWorks(connection);
 
     await mergeLearningRecords(connection, backup);
     await mergeSettings(connection, backup.settings);
