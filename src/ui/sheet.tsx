@@ -21,6 +21,8 @@ interface SheetProps {
   footer?: ReactNode;
   /** The largest share of the window height that the sheet takes. */
   maxHeightRatio?: number;
+  /** A fixed height above the bottom inset, within `maxHeightRatio`. The default fits the content. */
+  height?: number;
   onHeightChange?: (height: number) => void;
   children: ReactNode;
 }
@@ -45,6 +47,7 @@ function SheetSurface({
   onClose,
   footer,
   maxHeightRatio = 0.88,
+  height,
   onHeightChange,
   children,
 }: SheetProps): ReactNode {
@@ -53,7 +56,11 @@ function SheetSurface({
   const { bottom } = useSafeAreaInsets();
   const maxHeight = useWindowDimensions().height * maxHeightRatio;
   return (
-    <Animated.View exiting={SlideOutDown.duration(MOTION_DURATION_MS)} style={styles.layer}>
+    <Animated.View
+      pointerEvents="box-none"
+      exiting={SlideOutDown.duration(MOTION_DURATION_MS)}
+      style={styles.layer}
+    >
       <View style={styles.column}>
         <BottomSheet
           accessible={false}
@@ -71,7 +78,7 @@ function SheetSurface({
           <BottomSheetView>
             <View
               onLayout={(event) => onHeightChange?.(event.nativeEvent.layout.height)}
-              style={{ maxHeight, paddingBottom: bottom + 12 }}
+              style={{ height: height && height + bottom, maxHeight, paddingBottom: bottom + 12 }}
             >
               <Pressable
                 role="button"
@@ -100,7 +107,7 @@ function SheetSurface({
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  layer: { ...StyleSheet.absoluteFill, alignItems: 'center', pointerEvents: 'box-none' },
+  layer: { ...StyleSheet.absoluteFill, alignItems: 'center' },
   column: { flex: 1, width: '100%', maxWidth: MAX_CONTENT_WIDTH, pointerEvents: 'box-none' },
   surface: {
     borderTopLeftRadius: RADII.sheet,
