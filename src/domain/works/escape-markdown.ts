@@ -27,14 +27,15 @@ function encodeIndentation(indentation: string): string {
   ).join('');
 }
 
-/** Escapes one line of `text` that follows a block marker, such as the text of a heading. */
+/** Escapes the syntax that is active anywhere in a line. That is enough for the text of a heading. */
 export function escapeInlineMarkdown(text: string): string {
   return text.replace(INLINE_SYNTAX, '\\$&').replace(AUTOLINK_SYNTAX, '\\$&');
 }
 
-function escapeLine(line: string): string {
+function escapeBlockSyntax(line: string): string {
   if (isBlank(line)) return '';
-  return escapeInlineMarkdown(line.trimEnd())
+  return line
+    .trimEnd()
     .replace(BLOCK_MARKER, '\\$&')
     .replace(ORDERED_LIST_MARKER, '$1\\$2')
     .replace(INDENTATION, encodeIndentation);
@@ -42,8 +43,8 @@ function escapeLine(line: string): string {
 
 /** Returns paragraphs that CommonMark and GFM render as `text`, with its line breaks. */
 export function escapeMarkdown(text: string): string {
-  return splitLines(text)
-    .map(escapeLine)
+  return splitLines(escapeInlineMarkdown(text))
+    .map(escapeBlockSyntax)
     .map((line, index, lines) => (line && lines[index + 1] ? line + HARD_LINE_BREAK : line))
     .join('\n');
 }
