@@ -1,4 +1,5 @@
 import { createDraft } from '@/services/pieces/create-draft';
+import { acknowledgeMilestone, findMilestone } from '@/services/progress/milestones';
 import type { ServiceContext } from '@/services/service-context';
 import { finishPiece, type WorkTarget } from '@/services/works/finish-piece';
 import { findPiece } from '@/storage/piece-repository';
@@ -50,4 +51,10 @@ export async function loadSampleData(
   }
   for (const draft of drafts) await writePiece(draft);
   await recordSampleAttempts(services);
+
+  // Otherwise the milestone toast would cover the first screen of every sample library.
+  await services.database.write(async (connection) => {
+    const milestone = await findMilestone(connection, services.clock.getNow().toISODate());
+    if (milestone) await acknowledgeMilestone(connection, milestone);
+  });
 }
