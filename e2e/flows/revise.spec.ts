@@ -35,6 +35,25 @@ test('scrolls to each flag of a paragraph that is taller than the screen', async
   }
 });
 
+test('scrolls from the last flag of a 20,000-character piece to the first', async ({
+  page,
+  preview,
+  t,
+}) => {
+  await preview.open(LONG_PIECE_URL);
+  await page.getByText('이삿날 아침').first().click();
+  await page.getByRole('textbox').fill('예보에 의하면 눈이 온다.');
+  await preview.pressButton(t('common.done'));
+  await preview.pressButton(t('revise.reviewHints'));
+  await preview.pressButton(t('revise.hint.previous'));
+  const firstFlag = page.getByRole('link', { name: '에 의하면' });
+  await expect(firstFlag).not.toBeInViewport();
+
+  await preview.pressButton(t('revise.hint.next'));
+
+  await expectUncovered(firstFlag);
+});
+
 test('fixes the last flag of a 20,000-character piece', async ({ page, preview, t }) => {
   await preview.open(LONG_PIECE_URL);
   await preview.pressButton(t('revise.reviewHints'));

@@ -3,7 +3,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Hint } from '@/domain/revise/hint';
 import { getDrillSessionRoute } from '@/providers/routes';
@@ -17,6 +17,9 @@ import { Touchable } from '@/ui/touchable';
 import { HintDetails } from './hint-details';
 import { ReplacementButton } from './replacement-button';
 import type { HintActions } from './use-hint-actions';
+
+/** Constant across hints, so that the previous and next buttons stay under the finger. */
+const SHEET_HEIGHT = 412;
 
 interface HintSheetProps {
   hint: Hint;
@@ -41,6 +44,7 @@ export function HintSheet({
   onHeightChange,
 }: HintSheetProps): ReactNode {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   const SheetComponent = isModal ? Sheet : InlineSheet;
   const { rule } = hint;
   const announcement = `${hint.paragraph.text.slice(hint.start, hint.end)}, ${rule.explanation}`;
@@ -90,7 +94,12 @@ export function HintSheet({
   );
 
   return (
-    <SheetComponent footer={footer} onClose={onClose} onHeightChange={onHeightChange}>
+    <SheetComponent
+      height={SHEET_HEIGHT * Math.max(fontScale, 1)}
+      footer={footer}
+      onClose={onClose}
+      onHeightChange={onHeightChange}
+    >
       <View style={styles.header}>
         <View style={styles.fill}>
           <Text variant="captionStrong" color={hint.category} style={styles.category}>

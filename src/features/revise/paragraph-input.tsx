@@ -45,5 +45,11 @@ export function ParagraphInput({ edit, onBlur }: ParagraphInputProps): ReactNode
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  card: { paddingHorizontal: 12, paddingVertical: 8, borderColor: colors.accent },
+  // The frame extends into the screen margin, so the text wraps as it did when highlighted.
+  card: {
+    marginHorizontal: -12,
+    paddingHorizontal: 11,
+    paddingVertical: 8,
+    borderColor: colors.accent,
+  },
 }));

@@ -1,5 +1,5 @@
 import type { LegendListRef } from '@legendapp/list/react-native';
-import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
+import { type ReactElement, type ReactNode, useRef } from 'react';
 import { type ScrollViewProps, StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
@@ -10,16 +10,16 @@ import { getParagraphId, type Paragraph } from '@/domain/revise/paragraph';
 import { useLanguage } from '@/providers/use-language';
 import type { ParagraphEdit } from '@/services/revise/paragraph-edit';
 import { Text } from '@/ui/text';
+import { SCREEN_MARGIN } from '@/ui/theme';
 import { VirtualList } from '@/ui/virtual-list';
 
 import { buildRows, findRowKey, type Row } from './build-rows';
 import { EDIT_BAR_HEIGHT } from './edit-bar';
 import { HighlightedText } from './highlighted-text';
 import { ParagraphInput } from './paragraph-input';
-import { type SpanLayout, SpanMeasurer } from './span-measurer';
+import { SpanMeasurer } from './span-measurer';
+import { useScrollToHint } from './use-scroll-to-hint';
 
-/** The space above the bottom of a flag's first line. It holds one line of the largest text. */
-const TOP_MARGIN = 80;
 /** The space between a flag and the sheet, or between the caret and the edit bar. */
 const BOTTOM_MARGIN = 40;
 
@@ -56,21 +56,12 @@ export function ParagraphList({
 }: ParagraphListProps): ReactNode {
   const language = useLanguage();
   const listRef = useRef<LegendListRef>(null);
-  const [hintLayout, setHintLayout] = useState<SpanLayout & { hintId: string; index: number }>();
   const rows = buildRows(paragraphs);
   const activeParagraph = edit?.paragraph ?? selectedHint?.paragraph;
   const activeRowKey = activeParagraph && findRowKey(rows, activeParagraph);
   const selectedHintId = selectedHint && getHintId(selectedHint);
-
-  useEffect(() => {
-    if (hintLayout?.hintId !== selectedHintId) return;
-    void listRef.current?.scrollIndexIntoView({
-      index: hintLayout.index,
-      itemOffset: hintLayout.firstLineBottom,
-      itemLength: hintLayout.lastLineBottom - hintLayout.firstLineBottom,
-      viewportMargin: { start: TOP_MARGIN, end: sheetHeight + BOTTOM_MARGIN },
-    });
-  }, [hintLayout, selectedHintId, sheetHeight]);
+  const bottomMargin = sheetHeight + BOTTOM_MARGIN;
+  const reportHintLayout = useScrollToHint(listRef, selectedHintId, bottomMargin);
 
   function renderParagraph(paragraph: CheckedParagraph, index: number): ReactNode {
     if (edit && getParagraphId(paragraph) === getParagraphId(edit.paragraph)) {
@@ -91,7 +82,9 @@ export function ParagraphList({
             key={selectedHintId}
             text={paragraph.text}
             span={hint}
-            onMeasure={(layout) => setHintLayout({ ...layout, index, hintId: getHintId(hint) })}
+            onMeasure={(layout) =>
+              reportHintLayout({ ...layout, rowIndex: index, hintId: getHintId(hint) })
+            }
           />
         )}
       </>
@@ -104,7 +97,7 @@ export function ParagraphList({
         {getSkeletonSlot(row.slotKey, language).label}
       </Text>
     ) : (
-      <View style={row.paragraph.precedesBlankLine ? styles.spacedParagraph : styles.paragraph}>
+      <View style={[styles.paragraph, row.paragraph.precedesBlankLine && styles.spacedParagraph]}>
         {renderParagraph(row.paragraph, index)}
       </View>
     );
@@ -119,7 +112,10 @@ export function ParagraphList({
       getItemType={(row) => row.kind}
       estimatedItemSize={70}
       alwaysRender={{ keys: activeRowKey ? [activeRowKey] : [] }}
-      bottomSpace={sheetHeight + BOTTOM_MARGIN}
+      bottomSpace={bottomMargin}
+      // Anchoring to a later row would push the caret out of view when the input grows.
+      maintainVisibleContentPosition={{ size: edit === null }}
+      contentContainerStyle={styles.content}
       renderItem={renderRow}
       renderScrollComponent={renderScrollView}
     />
@@ -127,7 +123,9 @@ export function ParagraphList({
 }
 
 const styles = StyleSheet.create({
-  label: { paddingTop: 10, paddingBottom: 4 },
-  paragraph: { paddingBottom: 6 },
+  // The rows hold the side margins, so that the list does not clip the input's frame.
+  content: { paddingLeft: 0, paddingRight: 0 },
+  label: { paddingHorizontal: SCREEN_MARGIN, paddingTop: 10, paddingBottom: 4 },
+  paragraph: { marginHorizontal: SCREEN_MARGIN, paddingBottom: 6 },
   spacedParagraph: { paddingBottom: 24 },
 });
