@@ -1,9 +1,9 @@
 import { createContext, type ReactNode, use, useEffect, useState } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
-import Animated, { FadeInUp } from 'react-native-reanimated';
+import { AccessibilityInfo } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { STACK_HEADER_HEIGHT } from './stack-header';
 import { Text } from './text';
 import { MOTION_DURATION_MS, RADII, SCREEN_MARGIN, SHADOWS } from './theme';
 import { createThemedStyles } from './theme-context';
@@ -11,6 +11,10 @@ import { Touchable } from './touchable';
 
 const MESSAGE_DURATION_MS = 4000;
 const ACTION_DURATION_MS = 8000;
+/** Clears the tab bar with a floating button, and the actions at the bottom of a screen or sheet. */
+const BOTTOM_OFFSET = 140;
+/** Clears a bar on top of the keyboard. */
+const KEYBOARD_OFFSET = 76;
 
 export interface Toast {
   message: string;
@@ -54,7 +58,6 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
   );
 }
 
-/** Sits below the header, where it covers no keyboard, sheet or primary action. */
 function ToastView({
   toast: { message, isQuiet = false, action },
   onDismiss,
@@ -63,7 +66,7 @@ function ToastView({
   onDismiss: () => void;
 }): ReactNode {
   const styles = useStyles();
-  const { top } = useSafeAreaInsets();
+  const { bottom } = useSafeAreaInsets();
   const textColor = isQuiet ? 'textPrimary' : 'background';
 
   function runAction(): void {
@@ -72,9 +75,12 @@ function ToastView({
   }
 
   return (
-    <View style={[styles.layer, { top: top + STACK_HEADER_HEIGHT + 8 }]}>
+    <KeyboardStickyView
+      offset={{ opened: bottom + BOTTOM_OFFSET - KEYBOARD_OFFSET }}
+      style={[styles.layer, { bottom: bottom + BOTTOM_OFFSET }]}
+    >
       <Animated.View
-        entering={FadeInUp.duration(MOTION_DURATION_MS)}
+        entering={FadeInDown.duration(MOTION_DURATION_MS)}
         style={[styles.toast, isQuiet && styles.quietToast]}
       >
         <Touchable role="alert" onPress={onDismiss} style={styles.message}>
@@ -88,7 +94,7 @@ function ToastView({
           </Touchable>
         )}
       </Animated.View>
-    </View>
+    </KeyboardStickyView>
   );
 }
 
@@ -98,7 +104,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     left: SCREEN_MARGIN,
     right: SCREEN_MARGIN,
     alignItems: 'center',
-    pointerEvents: 'box-none',
   },
   toast: {
     flexDirection: 'row',
