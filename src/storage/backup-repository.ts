@@ -1,4 +1,5 @@
-import { and, eq, getTableColumns, isNull, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, isNull, type SQL, sql } from 'drizzle-orm';
+import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 
 import type { Backup } from '@/domain/backup/backup-format';
 import { fillSkeleton, type PieceContent, type SlotText } from '@/domain/drafts/piece-content';
@@ -16,9 +17,6 @@ import {
   slotTexts,
   works,
 } from './schema';
-
-/** Keeps an insert below SQLite's limit of 32,766 parameters. */
-const BATCH_ROW_COUNT = 500;
 
 type LearningRecords = Pick<
   Backup,
@@ -66,13 +64,14 @@ export async function readLearningRecords(connection: Connection): Promise<Learn
   };
 }
 
-async function insertInBatches<Row>(
-  rows: readonly Row[],
-  insertBatch: (batch: Row[]) => Promise<unknown>,
-): Promise<void> {
-  for (let index = 0; index < rows.length; index += BATCH_ROW_COUNT) {
-    await insertBatch(rows.slice(index, index + BATCH_ROW_COUNT));
-  }
+/** Passes `rows` as one JSON parameter, which avoids SQLite's limit on the parameter count. */
+function selectRows<Table extends SQLiteTable>(
+  table: Table,
+  rows: readonly Table['$inferSelect'][],
+): SQL {
+  const columns = Object.keys(getTableColumns(table)).map((key) => sql`value ->> ${key}`);
+  // SQLite needs a WHERE clause to parse an ON CONFLICT after a SELECT.
+  return sql`select ${sql.join(columns, sql`, `)} from json_each(${JSON.stringify(rows)}) where true`;
 }
 
 /** Adds `records` to those stored. No count decreases, and no met day or read mark is lost. */
@@ -80,37 +79,36 @@ export async function mergeLearningRecords(
   connection: Connection,
   records: LearningRecords,
 ): Promise<void> {
-  await insertInBatches(records.flagDismissals, (batch) =>
-    connection.insert(flagDismissals).values(batch).onConflictDoNothing(),
-  );
-  await insertInBatches(records.flagCounts, (batch) =>
-    connection.insert(flagCounts).values(batch).onConflictDoNothing(),
-  );
-  await insertInBatches(records.drillAttempts, (batch) =>
-    connection.insert(drillAttempts).values(batch).onConflictDoNothing(),
-  );
-  await insertInBatches(records.dailyLogs, (batch) =>
-    connection
-      .insert(dailyLogs)
-      .values(batch)
-      .onConflictDoUpdate({
-        target: dailyLogs.date,
-        set: {
-          drillsDone: sql`max(drills_done, excluded.drills_done)`,
-          sentencesWritten: sql`max(sentences_written, excluded.sentences_written)`,
-          goalMet: sql`max(goal_met, excluded.goal_met)`,
-        },
-      }),
-  );
-  await insertInBatches(records.readingStates, (batch) =>
-    connection
-      .insert(readingStates)
-      .values(batch)
-      .onConflictDoUpdate({
-        target: readingStates.textId,
-        set: { readAt: sql`coalesce(read_at, excluded.read_at)` },
-      }),
-  );
+  await connection
+    .insert(flagDismissals)
+    .select(selectRows(flagDismissals, records.flagDismissals))
+    .onConflictDoNothing();
+  await connection
+    .insert(flagCounts)
+    .select(selectRows(flagCounts, records.flagCounts))
+    .onConflictDoNothing();
+  await connection
+    .insert(drillAttempts)
+    .select(selectRows(drillAttempts, records.drillAttempts))
+    .onConflictDoNothing();
+  await connection
+    .insert(dailyLogs)
+    .select(selectRows(dailyLogs, records.dailyLogs))
+    .onConflictDoUpdate({
+      target: dailyLogs.date,
+      set: {
+        drillsDone: sql`max(drills_done, excluded.drills_done)`,
+        sentencesWritten: sql`max(sentences_written, excluded.sentences_written)`,
+        goalMet: sql`max(goal_met, excluded.goal_met)`,
+      },
+    });
+  await connection
+    .insert(readingStates)
+    .select(selectRows(readingStates, records.readingStates))
+    .onConflictDoUpdate({
+      target: readingStates.textId,
+      set: { readAt: sql`coalesce(read_at, excluded.read_at)` },
+    });
 }
 
 /** Includes the pieces in the trash. */
