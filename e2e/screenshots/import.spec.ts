@@ -31,6 +31,9 @@ test('captures a pasted draft', async ({ page, preview, t }) => {
   await preview.pressButton(t('import.source.next'));
   await page.getByRole('radio', { name: t('common.genre.poem'), exact: true }).click();
   await preview.captureScreen('import-poem');
+  await preview.pressButton(t('import.arrange.confirm'));
+  await page.getByRole('button', { name: t('editor.revise') }).waitFor();
+  await preview.captureScreen('import-opened');
 });
 
 test('captures a refused file and 1,000 paragraphs', async ({ page, preview, t }) => {

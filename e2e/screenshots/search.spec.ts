@@ -8,13 +8,14 @@ test('captures search', async ({ page, preview, t }) => {
   await preview.captureScreen('search-no-query');
   await input.fill('코끼리');
   await preview.captureScreen('search-no-match');
-  await input.fill('밤');
-  await preview.captureScreen('search-results');
   await input.fill('페달');
   await preview.pressButton(/^아버지의 자전거.*페달/);
   await preview.captureScreen('search-opened');
-
   expect(await page.evaluate(() => String(getSelection()))).toBe('페달');
+  await preview.pressButton(t('common.back'));
+  await page.getByRole('button', { name: /페달/ }).waitFor();
+  await input.fill('밤');
+  await preview.captureScreen('search-results');
 });
 
 test('captures results with long titles', async ({ page, preview, t }) => {

@@ -54,7 +54,7 @@ test('lists a revision with its time, reason and length, and states the retentio
   await openHistoryAfterEdit(LONG_TEXT, 'ㅇ');
 
   expect(screen.getByRole('button', { name: /Before a large deletion/ })).toHaveTextContent(
-    /Today 9:00\sAM.*5,000 characters.*4,999 more than now/,
+    /Today, 9:00\sAM.*5,000 characters.*4,999 more than now/,
   );
   expect(screen.getByText(/^Every revision stays for 7 days/)).toBeOnTheScreen();
 });
@@ -82,6 +82,18 @@ test('leaves no history screen below the Editor after a restore', async () => {
   await pressButton('Back');
 
   expect(screen).toHavePathname('/');
+});
+
+test('returns to the restored text in the Editor when the history was opened from Revise', async () => {
+  await openHistoryAfterEdit(SHORT_TEXT, 'ㅇ');
+  await pressButton('Back');
+  await pressButton('Revise');
+  await pressButton('Revision history');
+  await pressButton(/Before a large deletion/);
+
+  await pressButton('Restore this revision');
+
+  expect(screen.getByLabelText('Body')).toHaveProp('defaultValue', SHORT_TEXT);
 });
 
 test('shows the text that comes back and collapses the rest', async () => {

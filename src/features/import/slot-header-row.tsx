@@ -75,5 +75,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.background,
   },
   header: { flexDirection: 'row', alignItems: 'center', minHeight: 44, marginRight: -10 },
-  heading: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: 8, paddingVertical: 4 },
+  heading: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: 8, paddingVertical: 10 },
 }));

@@ -2,7 +2,7 @@ import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import FileText from 'lucide-react-native/icons/file-text';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet } from 'react-native';
 
 import type { DraftFileFailure } from '@/domain/drafts/parse-draft-file';
 import {
@@ -44,6 +44,7 @@ export function SourceStep({ text, onChangeText, onParsed }: SourceStepProps): R
   }
 
   function handleResult(result: DraftParseResult<SourceFailure> | null): void {
+    Keyboard.dismiss();
     if (result?.ok) onParsed(result);
     else setFailure(result?.reason ?? null);
   }

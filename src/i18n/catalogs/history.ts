@@ -2,6 +2,7 @@ import { defineCatalog } from '../define-catalog';
 
 export const historyCatalog = defineCatalog({
   en: {
+    dateTime: '{{date}}, {{time}}',
     currentLength: 'Now {{length}}',
     longer: '{{difference, number}} more than now',
     shorter: '{{difference, number}} fewer than now',
@@ -39,6 +40,7 @@ export const historyCatalog = defineCatalog({
     undone: 'Restore undone',
   },
   ko: {
+    dateTime: '{{date}} {{time}}',
     currentLength: '지금 {{length}}',
     longer: '지금보다 {{difference, number}}자 길어요',
     shorter: '지금보다 {{difference, number}}자 짧아요',
