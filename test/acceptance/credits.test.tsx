@@ -33,7 +33,7 @@ test('opens the licence of Korean Wikisource', async () => {
 test.each([
   ['Fonts', /^Gowun Batang/, /The Gowun Batang Project Authors.*SIL Open Font License/],
   ['Fonts', /^Pretendard/, /Reserved Font Name Pretendard.*SIL Open Font License/],
-  ['Open source', /^@gorhom\/portal/, /Copyright.*Permission is hereby granted/],
+  ['Libraries', /^@gorhom\/portal/, /Copyright.*Permission is hereby granted/],
 ])('shows the licence text under %s for %s', async (sectionLabel, name, expectedText) => {
   await openCredits();
   await pressByRole('radio', sectionLabel);

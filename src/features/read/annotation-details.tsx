@@ -60,16 +60,16 @@ export function AnnotationDetails({
           {quoteSpan(text.body, annotation)}
         </Text>
         <Text color="textSecondary">{annotation.note}</Text>
+        {glosses.length > 0 && (
+          <Card variant="inset" style={styles.glosses}>
+            {glosses.map((gloss) => (
+              <Text key={gloss.start} variant="caption" color="textSecondary">
+                <Text variant="captionStrong">{quoteSpan(text.body, gloss)}</Text> {gloss.meaning}
+              </Text>
+            ))}
+          </Card>
+        )}
       </View>
-      {glosses.length > 0 && (
-        <Card variant="inset" style={styles.glosses}>
-          {glosses.map((gloss) => (
-            <Text key={gloss.start} variant="caption" color="textSecondary">
-              <Text variant="captionStrong">{quoteSpan(text.body, gloss)}</Text> {gloss.meaning}
-            </Text>
-          ))}
-        </Card>
-      )}
     </>
   );
 }
@@ -77,6 +77,7 @@ export function AnnotationDetails({
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', marginRight: -14 },
   technique: { flex: 1 },
-  note: { gap: 4 },
-  glosses: { gap: 4, marginTop: 10, paddingHorizontal: 14, paddingVertical: 10 },
+  // Most notes fit this height, so the previous and next buttons stay under the finger.
+  note: { gap: 4, minHeight: 132 },
+  glosses: { gap: 4, marginTop: 6, paddingHorizontal: 14, paddingVertical: 10 },
 });

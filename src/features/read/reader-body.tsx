@@ -53,14 +53,15 @@ export function ReaderBody({
     resumeIndex > 0 && resumeIndex < paragraphs.length ? resumeIndex : undefined,
   );
   const [progressPercent, setProgressPercent] = useState(0);
+  const [listHeight, setListHeight] = useState(0);
   const readerScroll = useReaderScroll(listRef, paragraphs);
   const savePosition = useSavePosition(text.id);
   const { selectedMark, isSkeletonVisible } = appearance;
 
   const revealSpan = useEffectEvent(readerScroll.revealSpan);
   useEffect(() => {
-    if (selectedMark && sheetHeight) revealSpan(selectedMark, sheetHeight);
-  }, [selectedMark, sheetHeight]);
+    if (selectedMark && sheetHeight) revealSpan(selectedMark, listHeight - sheetHeight);
+  }, [selectedMark, listHeight, sheetHeight]);
 
   function updateProgress(): void {
     setProgressPercent(readerScroll.getProgressPercent());
@@ -101,6 +102,7 @@ export function ReaderBody({
         viewabilityConfig={VIEWABILITY_CONFIG}
         onViewableItemsChanged={handleViewableRows}
         onMetricsChange={readerScroll.handleMetricsChange}
+        onLayout={(event) => setListHeight(event.nativeEvent.layout.height)}
         onScroll={updateProgress}
         ListHeaderComponent={<TitleBlock text={text} />}
         renderItem={({ item }) =>

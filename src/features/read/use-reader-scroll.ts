@@ -14,8 +14,8 @@ interface ReaderScroll {
   getProgressPercent(): number;
   /** Moves the paragraph that holds `bodyOffset` to the top. */
   scrollToParagraph(bodyOffset: number): void;
-  /** Centers `span` in the area above the sheet, unless it is already well inside that area. */
-  revealSpan(span: Span, sheetHeight: number): void;
+  /** Centers `span` in the top `visibleHeight` of the list, unless it is already well inside. */
+  revealSpan(span: Span, visibleHeight: number): void;
 }
 
 /** The list behind `listRef` has one row for each of `paragraphs`, then one end row. */
@@ -49,12 +49,11 @@ export function useReaderScroll(
       });
     },
 
-    revealSpan(span, sheetHeight) {
+    revealSpan(span, visibleHeight) {
       const index = findParagraphIndex(span.start);
       const paragraph = paragraphs[index];
       if (!listRef.current || !paragraph) return;
       const list = listRef.current.getState();
-      const visibleHeight = list.scrollLength - sheetHeight;
 
       // Nested text cannot be measured, so a share of the characters stands for that of the height.
       const paragraphLength = paragraph.end - paragraph.start;

@@ -38,7 +38,7 @@ export const readCatalog = defineCatalog({
     },
     credits: {
       title: 'Sources and licences',
-      section: { literature: 'Literature', fonts: 'Fonts', libraries: 'Open source' },
+      section: { literature: 'Literature', fonts: 'Fonts', libraries: 'Libraries' },
       publicDomain:
         'These works are in the public domain: their authors died more than 70 years ago.',
       transcriptions:
