@@ -28,10 +28,10 @@ export function useScrollToHint(
     const list = listRef.current;
     if (!list || layout?.hintId !== selectedHintId) return;
     const { start, end } = list.getState();
-    // Measuring the rows on the way to a distant row corrects the offset, which stops an animation.
-    const isRowVisible = start <= layout.rowIndex && layout.rowIndex <= end;
+    // Scrolling up or far measures new rows, and the offset correction would stop an animation.
+    const startsInViewport = start < layout.rowIndex && layout.rowIndex <= end;
     void list.scrollIndexIntoView({
-      animated: isRowVisible && !isMotionReduced,
+      animated: startsInViewport && !isMotionReduced,
       index: layout.rowIndex,
       itemOffset: layout.firstLineBottom,
       itemLength: layout.lastLineBottom - layout.firstLineBottom,
