@@ -36,12 +36,20 @@ function createNounPattern([noun, replacement]: WordListEntry): StylePattern {
   };
 }
 
-/** The last two syllables of `verb`, such as 하다, name the fragment that matches its forms. */
-function createVerbPattern([verb, replacement]: WordListEntry): StylePattern {
-  return {
-    source: `${toLiteralSource(verb.slice(0, -2))}(?<ending>{${verb.slice(-2)}})`,
-    replacement: replacement && `${replacement.slice(0, -1)}{ending}`,
-  };
+/**
+ * The last two syllables of `verb`, such as 하다, name the fragment that matches its forms. After a
+ * bare noun the verb may end a compound (공동 개최하다), so only a passive in 지다 is replaced there.
+ */
+function createVerbPatterns([verb, replacement]: WordListEntry): StylePattern[] {
+  const source = `${toLiteralSource(verb.slice(0, -2))}(?<ending>{${verb.slice(-2)}})`;
+  if (replacement === null) return [{ source, replacement }];
+
+  const template = `${replacement.slice(0, -1)}{ending}`;
+  if (verb.endsWith('지다')) return [{ source, replacement: template }];
+  return [
+    { source: `{NOT_AFTER_NOUN}${source}`, replacement: template },
+    { source, replacement: null },
+  ];
 }
 
 function createPhrasePattern([phrase, replacement]: WordListEntry): StylePattern {
@@ -53,7 +61,7 @@ function listPatterns(definition: RuleDefinition): StylePattern[] {
   return [
     ...patterns.map(({ source, replacement = null }) => ({ source, replacement })),
     ...Object.entries(nouns).map(createNounPattern),
-    ...Object.entries(verbs).map(createVerbPattern),
+    ...Object.entries(verbs).flatMap(createVerbPatterns),
     ...Object.entries(phrases).map(createPhrasePattern),
   ];
 }

@@ -39,6 +39,9 @@ test.each([
   ['the rule has no template', '위원회에 의해 정했다.'],
   ['someone else may be the actor', '직원에게 연락하도록 하겠습니다.'],
   ['the pronoun changes before 가', '그는 나를 필요로 한다.'],
+  ['the verb ends a compound', '두 도시가 대회를 공동 개최했다.'],
+  ['the flag is inside a title', '「잊혀진 계절」을 불렀다.'],
+  ['the flag is a cited term', '‘금일’의 뜻을 물었다.'],
   ['the sentence is long', '가'.repeat(81)],
 ])('offers no replacement when %s', (_reason, text) => {
   expect(replaceLastFlag(text)).toBeNull();
@@ -46,6 +49,10 @@ test.each([
 
 test('keeps the noun when a modifier needs it', () => {
   expect(replaceLastFlag('긴 검토를 진행했다.')).toBe('긴 검토를 했다.');
+});
+
+test('replaces a verb after an adverb', () => {
+  expect(replaceLastFlag('상품을 직접 수령했다.')).toBe('상품을 직접 받았다.');
 });
 
 test('replaces only the flagged occurrence', () => {

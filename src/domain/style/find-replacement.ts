@@ -14,6 +14,9 @@ export interface Replacement extends Span {
 /** A `{placeholder}` or a run of plain text. */
 const TEMPLATE_TOKEN = /\{([^}]+)\}|[^{]+/g;
 
+/** The text after a match that lies inside a title or a cited term: 「잊혀진 계절」, ‘금일’. */
+const CITATION_END = /^[^「『《〈‘.!?]{0,20}[」』》〉’]/;
+
 function renderTemplate(template: string, groups: PatternMatch['groups']): string {
   let output = '';
   for (const [token, placeholder] of template.matchAll(TEMPLATE_TOKEN)) {
@@ -39,9 +42,8 @@ export function findReplacement(text: string, flag: Span, rule: StyleRule): Repl
       const { start, end } = line.toOriginalSpan(match);
       if (start !== flag.start || end !== flag.end) continue;
       const template = match.pattern.replacement;
-      return template === null
-        ? null
-        : { start, end, text: renderTemplate(template, match.groups) };
+      if (template === null || CITATION_END.test(line.text.slice(match.end))) return null;
+      return { start, end, text: renderTemplate(template, match.groups) };
     }
   }
   return null;
