@@ -71,7 +71,7 @@ test('counts characters with and without spaces, and manuscript pages', async ()
   await openDraft('free');
 
   typeText('Body', '가나 다라 '.repeat(50));
-  await advanceTime();
+  await advanceTime(200);
 
   expect(screen.getByText('300 chars · 1.5 pages 200 no spaces')).toBeOnTheScreen();
 });

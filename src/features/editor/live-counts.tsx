@@ -1,7 +1,8 @@
-import { type ReactNode, startTransition, useEffect, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import type { SlotText } from '@/domain/drafts/piece-content';
 import {
   countCharacters,
   countCharactersWithoutSpaces,
@@ -10,15 +11,33 @@ import {
 import type { PieceSession } from '@/services/pieces/piece-session';
 import { Text } from '@/ui/text';
 
+const REFRESH_DELAY_MS = 200;
+
+/** Follows the session's text from a timer, so that counting never delays a keystroke's frame. */
+function useThrottledSlots({ store }: PieceSession): SlotText[] {
+  const [slots, setSlots] = useState(() => store.getState().content.slots);
+
+  useEffect(() => {
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    const unsubscribe = store.subscribe(() => {
+      if (timer !== undefined) return;
+      timer = setTimeout(() => {
+        timer = undefined;
+        setSlots(store.getState().content.slots);
+      }, REFRESH_DELAY_MS);
+    });
+    return () => {
+      clearTimeout(timer);
+      unsubscribe();
+    };
+  }, [store]);
+
+  return slots;
+}
+
 export function LiveCounts({ session }: { session: PieceSession }): ReactNode {
   const { t } = useTranslation();
-  const [slots, setSlots] = useState(() => session.store.getState().content.slots);
-  // A transition counts the text after the keystroke has been handled, and not during it.
-  useEffect(
-    () => session.store.subscribe(({ content }) => startTransition(() => setSlots(content.slots))),
-    [session],
-  );
-
+  const slots = useThrottledSlots(session);
   const text = slots.map((slot) => slot.text).join('\n');
   const characterCount = countCharacters(text);
   const characters = t('editor.bar.characters', { characterCount });
