@@ -12,14 +12,15 @@ export interface MappedText {
 const ZERO_WIDTH = new RegExp(`[${ZERO_WIDTH_CHARACTERS}]`, 'g');
 const SPACE_VARIANT = /[\t\u00A0\u1680\u2000-\u200A\u202F\u205F\u3000\u3164]/g;
 
-/** Anything but ASCII, composed Hangul and common punctuation, which normalization never changes. */
-const UNCOMMON_CHARACTER = /[^\n -~가-힣ㄱ-ㅣ·\u2010-\u2027\u3001-\u3011]/;
+/** Character class body: ASCII, composed Hangul and common punctuation, which are already normal. */
+const COMMON_CHARACTERS = '\\n -~가-힣ㄱ-ㅣ·\\u2010-\\u2027\\u3001-\\u3011';
+const UNCOMMON_CHARACTER = new RegExp(`[^${COMMON_CHARACTERS}]`);
 
-/** A run that normalizes independently of its neighbours: CRLF, or a base with its combiners. */
-const CLUSTER = new RegExp(
-  `\\r\\n|[^](?:[${ZERO_WIDTH_CHARACTERS}]{0,8}[\\u1160-\\u11FF\\p{M}])*`,
-  'gu',
-);
+/** A jamo or a mark that combines with the character before it. */
+const COMBINER = `(?:[${ZERO_WIDTH_CHARACTERS}]{0,8}[\\u1160-\\u11FF\\p{M}])`;
+
+/** Normalizes independently of its neighbours: common characters, CRLF, or a base with combiners. */
+const SEGMENT = new RegExp(`[${COMMON_CHARACTERS}]+(?!${COMBINER})|\\r\\n|[^]${COMBINER}*`, 'gu');
 
 /** Returns `text` in NFC, with LF line breaks, plain spaces and no zero-width characters. */
 export function normalizeText(text: string): string {
@@ -40,11 +41,13 @@ export function normalizeWithOffsets(originalText: string): MappedText {
   let text = '';
   const originalStarts: number[] = [];
   const originalEnds: number[] = [];
-  for (const { 0: cluster, index } of originalText.matchAll(CLUSTER)) {
-    text += normalizeText(cluster);
-    while (originalStarts.length < text.length) {
-      originalStarts.push(index);
-      originalEnds.push(index + cluster.length);
+  for (const { 0: segment, index } of originalText.matchAll(SEGMENT)) {
+    const normalizedSegment = normalizeText(segment);
+    const keepsLength = normalizedSegment.length === segment.length;
+    text += normalizedSegment;
+    for (let offset = 0; offset < normalizedSegment.length; offset += 1) {
+      originalStarts.push(keepsLength ? index + offset : index);
+      originalEnds.push(keepsLength ? index + offset + 1 : index + segment.length);
     }
   }
   return {
