@@ -3,6 +3,8 @@ import { defineConfig } from '@playwright/test';
 import { getChromiumLaunchOptions } from './scripts/chromium';
 
 const PREVIEW_URL = 'http://localhost:8081';
+const USUAL_VIEWPORT = { width: 390, height: 844 };
+const SMALL_VIEWPORT = { width: 320, height: 568 };
 
 export default defineConfig({
   // The first page load waits for Metro to build the bundle.
@@ -18,12 +20,17 @@ export default defineConfig({
     launchOptions: getChromiumLaunchOptions(),
     locale: 'ko-KR',
     timezoneId: 'Asia/Seoul',
-    viewport: { width: 390, height: 844 },
+    viewport: USUAL_VIEWPORT,
   },
   projects: [
     { name: 'flows', testDir: 'e2e/flows' },
-    { name: 'screenshots-ko', testDir: 'e2e/screenshots' },
-    { name: 'screenshots-en', testDir: 'e2e/screenshots', use: { locale: 'en-US' } },
+    ...['ko-KR', 'en-US'].flatMap((locale) =>
+      [USUAL_VIEWPORT, SMALL_VIEWPORT].map((viewport) => ({
+        name: `screenshots-${locale}-${viewport.width}`,
+        testDir: 'e2e/screenshots',
+        use: { locale, viewport },
+      })),
+    ),
   ],
   webServer: {
     command: 'npm run dev',

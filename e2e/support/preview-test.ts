@@ -3,11 +3,8 @@ import type { TFunction } from 'i18next';
 
 import { createI18n } from '@/i18n/create-i18n';
 
-const VIEWPORTS = [
-  { width: 320, height: 568 },
-  { width: 390, height: 844 },
-];
-const ANIMATION_WAIT_MS = 700;
+const ANIMATION_WAIT_MS = 600;
+const RENDER_WAIT_MS = 200;
 
 function getLanguage(locale: string | undefined) {
   return locale === 'ko-KR' ? 'ko' : 'en';
@@ -27,18 +24,14 @@ function createPreview(page: Page, language: string) {
     async setStandInState(name: string, state: string) {
       await page.locator(`#controls select[name="${name}"]`).selectOption(state, { force: true });
     },
-    /** Captures the current state at both sizes, dark and light. Ends at the default of each. */
+    /** Captures the current state in dark and then in light. */
     async captureScreen(name: string) {
       await page.waitForTimeout(ANIMATION_WAIT_MS);
-      for (const viewport of VIEWPORTS) {
-        await page.setViewportSize(viewport);
-        for (const colorScheme of ['dark', 'light'] as const) {
-          await page.emulateMedia({ colorScheme });
-          await page.waitForTimeout(colorScheme === 'dark' ? ANIMATION_WAIT_MS : 150);
-          await page.screenshot({
-            path: `screenshots/${language}-${colorScheme}-${viewport.width}/${name}.png`,
-          });
-        }
+      for (const colorScheme of ['dark', 'light'] as const) {
+        await page.emulateMedia({ colorScheme });
+        await page.waitForTimeout(RENDER_WAIT_MS);
+        const variant = `${language}-${colorScheme}-${page.viewportSize()?.width}`;
+        await page.screenshot({ path: `screenshots/${variant}/${name}.png` });
       }
     },
   };
