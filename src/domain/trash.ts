@@ -9,6 +9,12 @@ export interface TrashItem {
   id: string;
   title: string;
   genre: Genre;
+  /** The start of a piece's text. It is empty for a work. */
+  excerpt: string;
+  /** The title of the work that a piece returns to. */
+  workTitle: string | null;
+  /** The pieces that deleting the item for good would erase. */
+  pieceCount: number;
   /** The characters that deleting the item for good would erase. */
   characterCount: number;
   deletedAt: string;

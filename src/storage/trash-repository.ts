@@ -1,4 +1,14 @@
-import { and, eq, exists, isNotNull, notExists, or, sql, type SQLWrapper } from 'drizzle-orm';
+import {
+  and,
+  count,
+  eq,
+  exists,
+  isNotNull,
+  notExists,
+  or,
+  sql,
+  type SQLWrapper,
+} from 'drizzle-orm';
 
 import type { TrashItem } from '@/domain/trash';
 
@@ -16,10 +26,14 @@ function listTrashedPieces(connection: Connection): Promise<TrashItem[]> {
       id: pieces.id,
       title: pieces.displayTitle,
       genre: pieces.genre,
+      excerpt: pieces.excerpt,
+      workTitle: works.title,
+      pieceCount: sql<number>`1`,
       characterCount: pieces.characterCount,
       deletedAt: sql<string>`${pieces.deletedAt}`,
     })
     .from(pieces)
+    .leftJoin(works, eq(works.id, pieces.workId))
     .where(and(isNotNull(pieces.deletedAt), eq(pieces.isDeletedWithWork, false)));
 }
 
@@ -31,6 +45,9 @@ function listTrashedWorks(connection: Connection): Promise<TrashItem[]> {
       id: works.id,
       title: works.title,
       genre: works.genre,
+      excerpt: sql<string>`''`,
+      workTitle: sql<null>`null`,
+      pieceCount: count(pieces.id),
       characterCount: sql<number>`coalesce(sum(${pieces.characterCount}), 0)`,
       deletedAt: sql<string>`${works.deletedAt}`,
     })
