@@ -6,6 +6,7 @@ import { joinSlotTexts } from './piece-text';
 import {
   arrangeSlots,
   countMovedLines,
+  getCompleteSlotStarts,
   getDefaultSlotStarts,
   moveLineToSlot,
   splitDraftLines,
@@ -39,6 +40,15 @@ test.each([
   ['a single stanza into one slot', 'poem', 'a\nb\nc', ['a\nb\nc', '', '']],
 ])('distributes %s', (_, genre, text, expectedTexts) => {
   expect(getTexts(arrangeText(text, genre))).toEqual(expectedTexts);
+});
+
+test.each([
+  ['a\nb\nc\nd\ne\nf', [0, 1, 2, 3, 4]],
+  ['a\nb\nc\nd', null],
+])('gives the complete story %j the slot starts %j', (text, expectedStarts) => {
+  const lines = splitDraftLines(parseDraftText(text));
+
+  expect(getCompleteSlotStarts(lines, 'story')).toEqual(expectedStarts);
 });
 
 test.each([

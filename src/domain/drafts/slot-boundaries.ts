@@ -28,21 +28,37 @@ export function splitDraftLines({ paragraphs, paragraphSeparator }: ImportedDraf
 }
 
 /**
- * Spreads `lines` evenly over every slot but the last, because an abandoned draft usually lacks its
- * ending. Boundaries fall on blank lines; prose with too few of them is divided at any line.
+ * Spreads `lines` evenly over the first `maxFilledCount` slots. Boundaries fall on blank lines;
+ * prose with too few of them is divided at any line.
  */
-export function getDefaultSlotStarts(lines: readonly DraftLine[], genre: Genre): SlotStarts {
-  const slotKeys = getSlotKeys(genre);
-  const maxFilledCount = Math.max(1, slotKeys.length - 1);
+function spreadLines(
+  lines: readonly DraftLine[],
+  genre: Genre,
+  maxFilledCount: number,
+): SlotStarts {
   const lineIndexes = lines.map((_, index) => index);
   const blockStarts = lineIndexes.filter((index) => index === 0 || lines[index]?.followsBlankLine);
   const keepsBlocks = genre === 'poem' || blockStarts.length >= maxFilledCount;
   const candidates = keepsBlocks ? blockStarts : lineIndexes;
   const filledCount = Math.min(maxFilledCount, candidates.length);
-  return slotKeys.map(
+  return getSlotKeys(genre).map(
     (_, slotIndex) =>
       candidates[Math.floor((slotIndex * candidates.length) / filledCount)] ?? lines.length,
   );
+}
+
+/** Leaves the last slot empty, because an abandoned draft usually lacks its ending. */
+export function getDefaultSlotStarts(lines: readonly DraftLine[], genre: Genre): SlotStarts {
+  return spreadLines(lines, genre, Math.max(1, getSlotKeys(genre).length - 1));
+}
+
+/** Fills every slot, for a text that is complete. Returns `null` when `lines` are too few. */
+export function getCompleteSlotStarts(
+  lines: readonly DraftLine[],
+  genre: Genre,
+): SlotStarts | null {
+  const slotStarts = spreadLines(lines, genre, getSlotKeys(genre).length);
+  return slotStarts.includes(lines.length) ? null : slotStarts;
 }
 
 /** Puts the line at `lineIndex` into the slot at `slotIndex`. The lines in between move with it. */
