@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { ListRow, type ListRowProps } from './list-row';
 import { Sheet } from './sheet';
+import { Text } from './text';
 
 export interface MenuItem extends Pick<
   ListRowProps,
@@ -12,15 +13,18 @@ export interface MenuItem extends Pick<
 
 interface MenuSheetProps {
   title?: string;
+  /** Shown between the title and the items. */
+  message?: string;
   /** A `false` entry is skipped. */
   items: readonly (MenuItem | false)[];
   onClose: () => void;
 }
 
 /** A sheet of actions. Selecting one calls `onClose` and then its `onSelect`. */
-export function MenuSheet({ title, items, onClose }: MenuSheetProps): ReactNode {
+export function MenuSheet({ title, message, items, onClose }: MenuSheetProps): ReactNode {
   return (
     <Sheet title={title} onClose={onClose}>
+      {message !== undefined && <Text color="textSecondary">{message}</Text>}
       {items
         .filter((item) => item !== false)
         .map(({ onSelect, ...rowProps }, index) => (

@@ -4,9 +4,9 @@ import { Platform, StyleSheet } from 'react-native';
 
 import { useContentPadding } from './use-content-padding';
 
-/** Lets a tap reach a row while the on-screen keyboard is open. */
+/** While the on-screen keyboard is open, a tap reaches a row and a drag dismisses the keyboard. */
 const KEYBOARD_PROPS = Platform.select({
-  native: { keyboardShouldPersistTaps: 'handled' } as const,
+  native: { keyboardShouldPersistTaps: 'handled', keyboardDismissMode: 'on-drag' } as const,
 });
 
 type VirtualListProps<Item> = LegendListProps<Item> & {
