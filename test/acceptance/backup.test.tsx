@@ -2,7 +2,7 @@ import { screen } from 'expo-router/testing-library';
 
 import { createPickedFile } from '../fakes/fake-file-picker';
 import backupFixture from '../fixtures/backup-v1.json';
-import { pressButton, renderApp } from '../support/render-app';
+import { pressButton, pressByRole, renderApp } from '../support/render-app';
 import { createTestServices } from '../support/test-services';
 
 const BACKUP_TEXT = JSON.stringify(backupFixture);
@@ -17,6 +17,7 @@ async function chooseFile(file) {
   const services = await openBackupScreen();
   services.filePicker.nextFile = file;
   await pressButton('Choose a backup file');
+  return services;
 }
 
 test('records the date of a backup that is saved to a directory', async () => {
@@ -68,9 +69,45 @@ test('lists a restored draft on Write home', async () => {
   await chooseFile(createPickedFile('backup.json', BACKUP_TEXT));
 
   await pressButton('Restore');
+  await pressButton('Close sheet');
   await pressButton('Back');
 
   expect(screen.getByRole('button', { name: /^자전거, Essay/ })).toBeOnTheScreen();
+});
+
+test.each(['Write', 'Works'])(
+  'leads from the empty %s tab to a restored shelf',
+  async (tabName) => {
+    const services = await createTestServices();
+    services.filePicker.nextFile = createPickedFile('backup.json', BACKUP_TEXT);
+    await renderApp(services);
+    await pressByRole('tab', tabName);
+    await pressButton('Restore from a backup');
+    await pressButton('Choose a backup file');
+    await pressButton('Restore');
+
+    await pressButton('See my writing');
+
+    expect(screen.getByText('2 works · 3 finished pieces')).toBeOnTheScreen();
+  },
+);
+
+test('lists only the merge outcomes that occurred', async () => {
+  await chooseFile(createPickedFile('backup.json', BACKUP_TEXT));
+
+  await pressButton('Restore');
+
+  expect(screen.getByLabelText(/: \d+ pieces?$/)).toHaveAccessibleName('Added: 4 pieces');
+});
+
+test('keeps the chosen file for a retry when the restore fails', async () => {
+  const services = await chooseFile(createPickedFile('backup.json', BACKUP_TEXT));
+  services.disk.state = 'full';
+
+  await pressButton('Restore');
+
+  expect(screen.getByText(/^The restore failed/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Restore' })).toBeEnabled();
 });
 
 test.each([

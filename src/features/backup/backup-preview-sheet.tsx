@@ -1,23 +1,25 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import type { Backup } from '@/domain/backup/backup-format';
 import { useDateFormat } from '@/providers/use-date-format';
 import { useLanguage } from '@/providers/use-language';
 import { Button } from '@/ui/button';
-import { Card } from '@/ui/card';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
 
+import { ValueTable } from './value-table';
+
 interface BackupPreviewSheetProps {
   backup: Backup;
+  isRestoring: boolean;
   onConfirm: () => void;
   onClose: () => void;
 }
 
 export function BackupPreviewSheet({
   backup,
+  isRestoring,
   onConfirm,
   onClose,
 }: BackupPreviewSheetProps): ReactNode {
@@ -48,27 +50,14 @@ export function BackupPreviewSheet({
     <Sheet
       title={t('backup.restore.previewTitle')}
       onClose={onClose}
-      footer={<Button label={t('backup.restore.confirm')} onPress={onConfirm} />}
+      footer={
+        <Button label={t('backup.restore.confirm')} isBusy={isRestoring} onPress={onConfirm} />
+      }
     >
-      <Card variant="inset" style={styles.table}>
-        {rows.map(({ label, value }) => (
-          <View key={label} accessible aria-label={`${label}: ${value}`} style={styles.row}>
-            <Text color="textSecondary" style={styles.label}>
-              {label}
-            </Text>
-            <Text variant="label">{value}</Text>
-          </View>
-        ))}
-      </Card>
+      <ValueTable rows={rows} />
       <Text variant="caption" color="textSecondary">
         {t('backup.restore.settingsNote')}
       </Text>
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  table: { gap: 10, marginTop: 4, marginBottom: 12 },
-  row: { flexDirection: 'row', gap: 12 },
-  label: { flex: 1 },
-});

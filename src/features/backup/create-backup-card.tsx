@@ -1,8 +1,11 @@
+import Check from 'lucide-react-native/icons/check';
 import FolderDown from 'lucide-react-native/icons/folder-down';
+import LockOpen from 'lucide-react-native/icons/lock-open';
+import Minus from 'lucide-react-native/icons/minus';
 import Share from 'lucide-react-native/icons/share';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useServices } from '@/providers/services-context';
 import { useAction } from '@/providers/use-action';
@@ -15,6 +18,7 @@ import {
 } from '@/services/backup/export-backup';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
+import { Icon } from '@/ui/icon';
 import { Notice } from '@/ui/notice';
 import { Text } from '@/ui/text';
 
@@ -24,6 +28,12 @@ const OUTCOME_TONES = {
   'too-large': 'error',
   failed: 'error',
 } as const;
+
+const FILE_FACTS = [
+  { name: 'included', icon: Check, color: 'success' },
+  { name: 'excluded', icon: Minus, color: 'textSecondary' },
+  { name: 'unencrypted', icon: LockOpen, color: 'textSecondary' },
+] as const;
 
 export function CreateBackupCard(): ReactNode {
   const { t } = useTranslation();
@@ -44,7 +54,16 @@ export function CreateBackupCard(): ReactNode {
       <Text role="heading" variant="heading">
         {t('backup.create.title')}
       </Text>
-      <Text color="textSecondary">{t('backup.create.description')}</Text>
+      <View style={styles.facts}>
+        {FILE_FACTS.map(({ name, icon, color }) => (
+          <View key={name} style={styles.fact}>
+            <Icon icon={icon} size={18} color={color} />
+            <Text variant="caption" color="textSecondary" style={styles.factText}>
+              {t(`backup.create.${name}`)}
+            </Text>
+          </View>
+        ))}
+      </View>
       {outcome !== null && outcome !== 'cancelled' && (
         <Notice tone={OUTCOME_TONES[outcome]} message={t(`backup.create.outcome.${outcome}`)} />
       )}
@@ -70,4 +89,9 @@ export function CreateBackupCard(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ card: { gap: 10 } });
+const styles = StyleSheet.create({
+  card: { gap: 10 },
+  facts: { gap: 8, marginBottom: 4 },
+  fact: { flexDirection: 'row', gap: 8 },
+  factText: { flex: 1 },
+});

@@ -15,20 +15,26 @@ import { Notice } from '@/ui/notice';
 import { Text } from '@/ui/text';
 
 import { BackupPreviewSheet } from './backup-preview-sheet';
+import { RestoreSummarySheet } from './restore-summary-sheet';
 
 type RestoreState =
   | { step: 'idle' }
   | { step: 'preview'; backup: Backup }
-  | { step: 'restored'; summary: RestoreSummary }
-  | { step: 'failed'; reason: BackupFailure | 'unreadable' | 'write-failed' };
+  | { step: 'restored'; summary: RestoreSummary; hasWorks: boolean }
+  | { step: 'failed'; reason: BackupFailure | 'unreadable' };
 
-export function RestoreBackupCard(): ReactNode {
+export function RestoreBackupCard({
+  buttonVariant,
+}: {
+  buttonVariant: 'primary' | 'secondary';
+}): ReactNode {
   const { t } = useTranslation();
   const services = useServices();
   const [state, setState] = useState<RestoreState>({ step: 'idle' });
+  const resetState = (): void => setState({ step: 'idle' });
 
   const pickAction = useAction(async () => {
-    setState({ step: 'idle' });
+    resetState();
     const result = await pickBackup(services).catch(
       () => ({ ok: false, reason: 'unreadable' }) as const,
     );
@@ -40,13 +46,14 @@ export function RestoreBackupCard(): ReactNode {
     );
   });
 
-  const restoreAction = useAction((backup: Backup) => {
-    setState({ step: 'idle' });
-    return restoreBackup(services, backup).then(
-      (summary) => setState({ step: 'restored', summary }),
-      () => setState({ step: 'failed', reason: 'write-failed' }),
-    );
-  });
+  // A toast reports the failure, because the writer can leave the screen during the write.
+  const restoreAction = useAction(
+    async (backup: Backup) => {
+      const summary = await restoreBackup(services, backup);
+      setState({ step: 'restored', summary, hasWorks: backup.works.length > 0 });
+    },
+    { errorMessage: t('backup.restore.writeFailed') },
+  );
 
   return (
     <Card style={styles.card}>
@@ -57,11 +64,8 @@ export function RestoreBackupCard(): ReactNode {
       {state.step === 'failed' && (
         <Notice tone="error" message={t(`backup.restore.failure.${state.reason}`)} />
       )}
-      {state.step === 'restored' && (
-        <Notice tone="success" message={t('backup.restore.summary', state.summary)} />
-      )}
       <Button
-        variant="secondary"
+        variant={buttonVariant}
         icon={FileUp}
         label={t('backup.restore.chooseFile')}
         isBusy={pickAction.isPending || restoreAction.isPending}
@@ -70,8 +74,16 @@ export function RestoreBackupCard(): ReactNode {
       {state.step === 'preview' && (
         <BackupPreviewSheet
           backup={state.backup}
+          isRestoring={restoreAction.isPending}
           onConfirm={() => restoreAction.run(state.backup)}
-          onClose={() => setState({ step: 'idle' })}
+          onClose={resetState}
+        />
+      )}
+      {state.step === 'restored' && (
+        <RestoreSummarySheet
+          summary={state.summary}
+          hasWorks={state.hasWorks}
+          onClose={resetState}
         />
       )}
     </Card>

@@ -66,7 +66,7 @@ interface WriteHomeContentProps {
 }
 
 function WriteHomeContent({
-  data: { drafts, streak },
+  data: { drafts, isLibraryEmpty, streak },
   today,
   onNewDraft,
 }: WriteHomeContentProps): ReactNode {
@@ -87,6 +87,13 @@ function WriteHomeContent({
           label={t('write.importDraft')}
           onPress={() => router.navigate('/import')}
         />
+        {isLibraryEmpty && (
+          <Button
+            variant="text"
+            label={t('backup.newPhone.link')}
+            onPress={() => router.navigate('/restore')}
+          />
+        )}
       </EmptyState>
     );
   }

@@ -8,8 +8,9 @@ export const backupCatalog = defineCatalog({
       'Your writing is only on this device. It is not in your iCloud or Google backup, so keep a backup file somewhere safe.',
     create: {
       title: 'Make a backup file',
-      description:
-        'It holds every piece and work, your learning records and your settings. It does not hold revision history, Trash or ad removal. It is not encrypted.',
+      included: 'Holds every piece and work, learning records and settings',
+      excluded: 'Leaves out revision history, Trash and ad removal',
+      unencrypted: 'Not encrypted: anyone with the file can read it',
       save: 'Save to a folder',
       share: 'Share the file',
       lastSaved: 'Last saved to a folder: {{date}}',
@@ -37,8 +38,7 @@ export const backupCatalog = defineCatalog({
       goalDayCount: 'Days with the goal met',
       settingsNote: 'Your settings change to those in the backup.',
       confirm: 'Restore',
-      summary:
-        'Restored.\nPieces added: {{added, number}}\nUpdated: {{replaced, number}}\nNewer on this device: {{kept, number}}\nAlready the same: {{identical, number}}',
+      writeFailed: 'The restore failed. Free some storage and try again. Nothing changed.',
       failure: {
         'too-large': 'This file is over 100 MB, so it was not read. Nothing changed.',
         foreign: 'This is not a backup file of this app. Nothing changed.',
@@ -50,8 +50,24 @@ export const backupCatalog = defineCatalog({
           'Some records in this backup are missing or altered. Try another backup file. Nothing changed.',
         unreadable:
           'The file could not be read. Download it to this phone and choose it again. Nothing changed.',
-        'write-failed': 'The restore failed. Free some storage and try again. Nothing changed.',
       },
+    },
+    summary: {
+      title: 'Restored',
+      added: 'Added',
+      replaced: 'Updated from the backup',
+      kept: 'Newer on this device',
+      identical: 'Already the same',
+      note: 'Your learning records and settings are restored too.',
+      conflictNote: 'Where a piece differed, the older text is in its revision history.',
+      open: 'See my writing',
+    },
+    newPhone: {
+      link: 'Restore from a backup',
+      title: 'Restore',
+      heading: 'Changed phones?',
+      introduction:
+        'On the old phone, open Settings, then Backup and restore. Send the backup file to this phone and choose it here.',
     },
   },
   ko: {
@@ -61,8 +77,9 @@ export const backupCatalog = defineCatalog({
       '원고는 이 기기에만 있어요. iCloud나 Google 백업에도 들어가지 않으니, 백업 파일을 안전한 곳에 두세요.',
     create: {
       title: '백업 파일 만들기',
-      description:
-        '모든 글과 작품, 학습 기록, 설정을 담아요. 지난 원고와 휴지통, 광고 제거는 담지 않아요. 파일에 암호는 없어요.',
+      included: '모든 글과 작품, 학습 기록, 설정을 담아요',
+      excluded: '지난 원고, 휴지통, 광고 제거는 담지 않아요',
+      unencrypted: '암호가 없어서 파일만 있으면 누구나 읽어요',
       save: '폴더에 저장',
       share: '파일 공유',
       lastSaved: '폴더에 저장한 날: {{date}}',
@@ -90,8 +107,7 @@ export const backupCatalog = defineCatalog({
       goalDayCount: '목표를 채운 날',
       settingsNote: '설정도 백업에 담긴 대로 바뀌어요.',
       confirm: '복원하기',
-      summary:
-        '복원했어요.\n가져온 글 {{added, number}}편\n새 내용으로 바꾼 글 {{replaced, number}}편\n이 기기 쪽을 남긴 글 {{kept, number}}편\n이미 같은 글 {{identical, number}}편',
+      writeFailed: '복원하지 못했어요. 저장 공간을 비우고 다시 해 보세요. 바뀐 내용은 없어요.',
       failure: {
         'too-large': '100MB가 넘는 파일이라 읽지 않았어요. 바뀐 내용은 없어요.',
         foreign: '글쓰기 공방의 백업 파일이 아니에요. 바뀐 내용은 없어요.',
@@ -103,8 +119,24 @@ export const backupCatalog = defineCatalog({
           '백업 속 기록이 빠졌거나 달라졌어요. 다른 백업 파일을 골라 주세요. 바뀐 내용은 없어요.',
         unreadable:
           '파일을 읽지 못했어요. 이 기기에 내려받은 뒤 다시 골라 주세요. 바뀐 내용은 없어요.',
-        'write-failed': '복원하지 못했어요. 저장 공간을 비우고 다시 해 보세요. 바뀐 내용은 없어요.',
       },
+    },
+    summary: {
+      title: '복원했어요',
+      added: '가져온 글',
+      replaced: '백업 내용으로 바꾼 글',
+      kept: '이 기기 내용을 남긴 글',
+      identical: '이미 같은 글',
+      note: '학습 기록과 설정도 함께 가져왔어요.',
+      conflictNote: '내용이 달랐던 글은 먼저 쓴 쪽을 지난 원고에 넣어 뒀어요.',
+      open: '내 글 보러 가기',
+    },
+    newPhone: {
+      link: '백업 파일에서 복원하기',
+      title: '복원',
+      heading: '휴대폰을 바꿨나요?',
+      introduction:
+        '쓰던 휴대폰의 설정에서 ‘백업과 복원’을 열어요. 백업 파일을 이 휴대폰으로 보낸 뒤 여기서 골라요.',
     },
   },
 });
