@@ -63,3 +63,10 @@ test('captures a refused file and 1,000 paragraphs', async ({ page, preview, t }
   await page.getByRole('radio').last().click();
   await preview.captureScreen('import-moved');
 });
+
+test('captures an import into a work', async ({ page, preview, t }) => {
+  await preview.open('/import?workId=essay-work&sample=usual');
+  await page.getByLabel(t('import.source.textLabel')).fill(ESSAY);
+  await preview.pressButton(t('import.source.next'));
+  await preview.captureScreen('import-into-work');
+});

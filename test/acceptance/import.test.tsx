@@ -8,6 +8,7 @@ import { createPickedFile } from '../fakes/fake-file-picker';
 import { readContent } from '../support/library-fixtures';
 import { advanceTime, pressButton, pressByRole, renderApp, typeText } from '../support/render-app';
 import { createTestServices, restartServices } from '../support/test-services';
+import { createStoryLibrary } from '../support/work-fixtures';
 
 const TEXT = '눈이 녹았다.\n\n길이 젖었다.\n\n편지를 부쳤다.';
 
@@ -18,10 +19,16 @@ async function openImport() {
   return services;
 }
 
+/** Presses `buttonName` and waits until the confirm button is enabled. */
+async function openArrangeStep(buttonName) {
+  await pressButton(buttonName);
+  await advanceTime(300);
+}
+
 async function arrangeText(text) {
   const services = await openImport();
   typeText('Text to import', text);
-  await pressButton('Next');
+  await openArrangeStep('Next');
   return services;
 }
 
@@ -36,7 +43,7 @@ test('stores pasted text at once and opens it in the Editor', async () => {
   const services = await openImport();
   await services.clipboard.setText(`# 봄 편지\n\n${TEXT}`);
   await pressButton('Paste');
-  await pressButton('Next');
+  await openArrangeStep('Next');
 
   await pressButton('Import and keep writing');
 
@@ -68,7 +75,7 @@ test('says when the clipboard is empty', async () => {
 test('imports a file as a poem with an edited title', async () => {
   const services = await openImport();
   services.filePicker.nextFile = createPickedFile('시.md', '# 밤\r\n눈\r\n길\r\n\r\n새벽');
-  await pressButton('Choose file');
+  await openArrangeStep('Choose file');
   await pressByRole('radio', 'Poem');
   typeText('Title', '첫눈');
 
@@ -78,6 +85,46 @@ test('imports a file as a poem with an edited title', async () => {
     title: '첫눈',
     texts: ['눈\n길', '새벽', ''],
   });
+});
+
+test('ignores the second press of a double tap on Next', async () => {
+  await openImport();
+  typeText('Text to import', TEXT);
+  await pressButton('Next');
+
+  await pressButton('Import and keep writing');
+
+  expect(screen).toHavePathname('/import');
+});
+
+test('titles a file by its name, not by the title typed for the previous file', async () => {
+  const services = await openImport();
+  services.filePicker.nextFile = createPickedFile('1장.txt', TEXT);
+  await pressButton('Choose file');
+  typeText('Title', '첫눈');
+  await pressButton('Back');
+  services.filePicker.nextFile = createPickedFile('2장.txt'.normalize('NFD'), TEXT);
+  await openArrangeStep('Choose file');
+
+  await pressButton('Import and keep writing');
+
+  expect((await readCommittedDraft(services)).title).toBe('2장');
+});
+
+test('imports a complete chapter into a work and finishes it there', async () => {
+  const { services, workId } = await createStoryLibrary();
+  services.filePicker.nextFile = createPickedFile('첫차.txt', '가\n나\n다\n라\n마');
+  await renderApp(services, `/work/${workId}`);
+  await pressButton('More');
+  await pressButton('Import a piece');
+  await openArrangeStep('Choose file');
+  await pressButton('Fill every slot');
+  await pressButton('Import and keep writing');
+  await pressButton('Finish');
+
+  await pressButton('Finish and add to Works');
+
+  expect(screen.getByRole('button', { name: /^3\. 첫차, 5.characters/ })).toBeOnTheScreen();
 });
 
 test('marks the slots that the draft lacks', async () => {
@@ -133,6 +180,11 @@ const UNREADABLE_FILE = {
 
 test.each([
   ['CP949', createPickedFile('a.txt', Uint8Array.of(0xbe, 0xc8, 0xb3, 0xe7)), /not UTF-8.*paste/],
+  [
+    'a backup file',
+    createPickedFile('writing-training-backup-2027-03-10.json', '{}'),
+    /backup file/,
+  ],
   ['an unreadable file', UNREADABLE_FILE, /could not be read.*paste/],
   ['a large file without reading it', { ...UNREADABLE_FILE, sizeBytes: 2_000_000 }, /over 1 MB/],
 ])('refuses %s and names the cause', async (_, file, expectedMessage) => {

@@ -2,24 +2,22 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { getSkeletonSlot } from '@/catalog/skeletons';
 import type { ImportedDraft } from '@/domain/drafts/parse-draft-text';
-import type { ArrangedSlot } from '@/domain/drafts/slot-boundaries';
 import { type Genre, GENRES } from '@/domain/genre';
 import type { SlotKey } from '@/domain/skeleton';
+import type { Work } from '@/domain/works/work';
 import { useServices } from '@/providers/services-context';
 import { useAction } from '@/providers/use-action';
-import { useLanguage } from '@/providers/use-language';
 import { createDraft } from '@/services/pieces/create-draft';
-import { Button } from '@/ui/button';
 import { ExpandButton } from '@/ui/expand-button';
-import { ScreenFooter } from '@/ui/screen-footer';
+import { Notice } from '@/ui/notice';
 import { SegmentedControl } from '@/ui/segmented-control';
 import { StackHeader } from '@/ui/stack-header';
 import { Text } from '@/ui/text';
 import { TextField } from '@/ui/text-field';
 import { VirtualList } from '@/ui/virtual-list';
 
+import { ArrangeFooter } from './arrange-footer';
 import { CardSection } from './card-section';
 import { DraftLineRow } from './draft-line-row';
 import { type ArrangeRow, type LineRow, listArrangeRows } from './list-arrange-rows';
@@ -29,6 +27,8 @@ import { useArrangement } from './use-arrangement';
 
 interface ArrangeStepProps {
   draft: ImportedDraft;
+  /** The work that the draft joins, which also sets its genre. */
+  work: Work | null;
   title: string;
   onChangeTitle: (title: string) => void;
   onBack: () => void;
@@ -37,6 +37,7 @@ interface ArrangeStepProps {
 
 export function ArrangeStep({
   draft,
+  work,
   title,
   onChangeTitle,
   onBack,
@@ -45,12 +46,13 @@ export function ArrangeStep({
   const { t } = useTranslation();
   const services = useServices();
   const [initialTitle] = useState(title);
-  const [genre, setGenre] = useState<Genre>('essay');
+  const [selectedGenre, setSelectedGenre] = useState<Genre>('essay');
   const [expandedSlotKeys, setExpandedSlotKeys] = useState<SlotKey[]>([]);
   const [selectedLine, setSelectedLine] = useState<LineRow | null>(null);
-  const { slots, lineCount, moveLine, moveSlotStart } = useArrangement(draft, genre);
+  const genre = work?.genre ?? selectedGenre;
+  const { slots, lineCount, moveLine, moveSlotStart, fillAllSlots } = useArrangement(draft, genre);
   const importAction = useAction(async () =>
-    onCreated(await createDraft(services, { genre, title, slots })),
+    onCreated(await createDraft(services, { genre, workId: work?.id, title, slots })),
   );
 
   function toggleSlot(slotKey: SlotKey): void {
@@ -110,13 +112,17 @@ export function ArrangeStep({
               enterKeyHint="done"
               onChangeText={onChangeTitle}
             />
-            <SegmentedControl
-              label={t('import.arrange.genre')}
-              options={GENRES}
-              value={genre}
-              getOptionLabel={(option) => t(`common.genre.${option}`)}
-              onChange={setGenre}
-            />
+            {work ? (
+              <Notice tone="info" message={t('import.arrange.joinsWork', { title: work.title })} />
+            ) : (
+              <SegmentedControl
+                label={t('import.arrange.genre')}
+                options={GENRES}
+                value={genre}
+                getOptionLabel={(option) => t(`common.genre.${option}`)}
+                onChange={setSelectedGenre}
+              />
+            )}
             {slots.length > 1 && (
               <Text variant="caption" color="textSecondary">
                 {t('import.arrange.instructions')}
@@ -125,14 +131,7 @@ export function ArrangeStep({
           </View>
         }
       />
-      <ScreenFooter>
-        <EmptySlotSummary slots={slots} />
-        <Button
-          label={t('import.arrange.confirm')}
-          isBusy={importAction.isPending}
-          onPress={() => importAction.run()}
-        />
-      </ScreenFooter>
+      <ArrangeFooter slots={slots} importAction={importAction} onFillAllSlots={fillAllSlots} />
       {selectedLine && (
         <SlotPickerSheet
           line={selectedLine}
@@ -142,20 +141,6 @@ export function ArrangeStep({
         />
       )}
     </>
-  );
-}
-
-function EmptySlotSummary({ slots }: { slots: ArrangedSlot[] }): ReactNode {
-  const { t } = useTranslation();
-  const language = useLanguage();
-  const labels = slots
-    .filter(({ lines }) => lines.length === 0)
-    .map(({ slotKey }) => getSkeletonSlot(slotKey, language).label);
-  if (labels.length === 0) return null;
-  return (
-    <Text variant="caption" color="textSecondary" align="center" numberOfLines={2}>
-      {t('editor.emptySlots', { labels: labels.join(', ') })}
-    </Text>
   );
 }
 

@@ -1,4 +1,4 @@
-import { router, useNavigation } from 'expo-router';
+import { router, useLocalSearchParams, useNavigation } from 'expo-router';
 import { type NavigationAction, usePreventRemove } from 'expo-router/react-navigation';
 import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,6 +6,8 @@ import { useTranslation } from 'react-i18next';
 import type { ImportedDraft } from '@/domain/drafts/parse-draft-text';
 import { isBlank } from '@/domain/text/blank-text';
 import { getEditorRoute } from '@/providers/routes';
+import { useDatabaseQuery } from '@/providers/use-database-query';
+import { findActiveWork } from '@/storage/work-repository';
 import { Dialog } from '@/ui/dialog';
 import { KeyboardAvoidingScreen } from '@/ui/keyboard-avoiding-screen';
 
@@ -15,15 +17,25 @@ import { SourceStep } from './source-step';
 export function ImportScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { workId } = useLocalSearchParams<{ workId?: string }>();
+  const workQuery = useDatabaseQuery(['work', workId], async (connection) =>
+    workId === undefined ? null : findActiveWork(connection, workId),
+  );
   const [pastedText, setPastedText] = useState('');
   const [typedTitle, setTypedTitle] = useState<string | null>(null);
   const [draft, setDraft] = useState<ImportedDraft | null>(null);
   const [createdPieceId, setCreatedPieceId] = useState<string | null>(null);
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
 
+  function returnToSource(): void {
+    setDraft(null);
+    // A title that was typed for one file must not replace the title of the next.
+    if (isBlank(pastedText)) setTypedTitle(null);
+  }
+
   const hasUnsavedDraft = createdPieceId === null && (draft !== null || !isBlank(pastedText));
   usePreventRemove(hasUnsavedDraft, ({ data }) => {
-    if (draft) setDraft(null);
+    if (draft) returnToSource();
     else setBlockedAction(data.action);
   });
 
@@ -42,9 +54,10 @@ export function ImportScreen(): ReactNode {
       {draft ? (
         <ArrangeStep
           draft={draft}
+          work={workQuery.data ?? null}
           title={typedTitle ?? draft.title}
           onChangeTitle={setTypedTitle}
-          onBack={() => setDraft(null)}
+          onBack={returnToSource}
           onCreated={setCreatedPieceId}
         />
       ) : (

@@ -1,10 +1,11 @@
+import { router } from 'expo-router';
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import FileText from 'lucide-react-native/icons/file-text';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, StyleSheet } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
-import type { DraftFileFailure } from '@/domain/drafts/parse-draft-file';
 import {
   type DraftParseResult,
   type ImportedDraft,
@@ -14,7 +15,7 @@ import { isBlank } from '@/domain/text/blank-text';
 import { countCharacters } from '@/domain/text/count-characters';
 import { useServices } from '@/providers/services-context';
 import { useAction } from '@/providers/use-action';
-import { pickDraftFile } from '@/services/import/pick-draft-file';
+import { type DraftPickFailure, pickDraftFile } from '@/services/import/pick-draft-file';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { Notice } from '@/ui/notice';
@@ -24,7 +25,7 @@ import { Text } from '@/ui/text';
 import { TextInput } from '@/ui/text-input';
 import { SCREEN_MARGIN } from '@/ui/theme';
 
-type SourceFailure = DraftFileFailure | 'unreadable' | 'empty-clipboard';
+type SourceFailure = DraftPickFailure | 'unreadable' | 'empty-clipboard';
 
 interface SourceStepProps {
   text: string;
@@ -35,6 +36,7 @@ interface SourceStepProps {
 export function SourceStep({ text, onChangeText, onParsed }: SourceStepProps): ReactNode {
   const { t } = useTranslation();
   const { clipboard, filePicker } = useServices();
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const [input, setInput] = useState({ key: 0, defaultValue: text });
   const [failure, setFailure] = useState<SourceFailure | null>(null);
 
@@ -68,13 +70,18 @@ export function SourceStep({ text, onChangeText, onParsed }: SourceStepProps): R
     <>
       <StackHeader title={t('import.source.title')} />
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-        <Text role="heading" variant="title">
-          {t('import.source.heading')}
-        </Text>
-        <Text color="textSecondary" style={styles.description}>
-          {t('import.source.description')}
-        </Text>
-        {failure && <Notice tone="error" message={t(`import.failure.${failure}`)} />}
+        {/* On a small phone, the introduction would push the input under the keyboard. */}
+        {!isKeyboardVisible && (
+          <>
+            <Text role="heading" variant="title">
+              {t('import.source.heading')}
+            </Text>
+            <Text color="textSecondary" style={styles.description}>
+              {t('import.source.description')}
+            </Text>
+          </>
+        )}
+        {failure && <FailureNotice failure={failure} />}
         <Card style={styles.card}>
           <TextInput
             key={input.key}
@@ -125,6 +132,21 @@ export function SourceStep({ text, onChangeText, onParsed }: SourceStepProps): R
         </ScreenFooter>
       )}
     </>
+  );
+}
+
+function FailureNotice({ failure }: { failure: SourceFailure }): ReactNode {
+  const { t } = useTranslation();
+  const restoreLink = {
+    label: t('backup.newPhone.link'),
+    onPress: () => router.replace('/restore'),
+  };
+  return (
+    <Notice
+      tone="error"
+      message={t(`import.failure.${failure}`)}
+      actions={failure === 'backup-file' ? [restoreLink] : []}
+    />
   );
 }
 

@@ -7,6 +7,7 @@ import type { ImportedDraft } from '@/domain/drafts/parse-draft-text';
 import {
   type ArrangedSlot,
   arrangeSlots,
+  getCompleteSlotStarts,
   getDefaultSlotStarts,
   moveLineToSlot,
   type SlotStarts,
@@ -23,6 +24,8 @@ interface Arrangement {
   lineCount: number;
   moveLine(lineIndex: number, slotIndex: number): void;
   moveSlotStart(slot: ArrangedSlot, offset: -1 | 1): void;
+  /** `null` when the draft has too few lines for every slot. */
+  fillAllSlots: (() => void) | null;
 }
 
 /** Distributes `draft` over the skeleton of `genre`. Each genre keeps its own boundaries. */
@@ -33,13 +36,15 @@ export function useArrangement(draft: ImportedDraft, genre: Genre): Arrangement 
   const [startsByGenre, setStartsByGenre] = useState<Partial<Record<Genre, SlotStarts>>>({});
   const lines = splitDraftLines(draft);
   const slotStarts = startsByGenre[genre] ?? getDefaultSlotStarts(lines, genre);
+  const completeStarts = getCompleteSlotStarts(lines, genre);
+
+  function setSlotStarts(nextStarts: SlotStarts): void {
+    haptics.playEffect('selection');
+    setStartsByGenre({ ...startsByGenre, [genre]: nextStarts });
+  }
 
   function moveLine(lineIndex: number, slotIndex: number): void {
-    haptics.playEffect('selection');
-    setStartsByGenre({
-      ...startsByGenre,
-      [genre]: moveLineToSlot(slotStarts, lineIndex, slotIndex),
-    });
+    setSlotStarts(moveLineToSlot(slotStarts, lineIndex, slotIndex));
   }
 
   function moveSlotStart(
@@ -66,5 +71,6 @@ export function useArrangement(draft: ImportedDraft, genre: Genre): Arrangement 
     lineCount: lines.length,
     moveLine,
     moveSlotStart,
+    fillAllSlots: completeStarts && (() => setSlotStarts(completeStarts)),
   };
 }

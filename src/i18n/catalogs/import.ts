@@ -20,6 +20,7 @@ export const importCatalog = defineCatalog({
       'too-large': 'The file is over 1 MB. Copy one chapter from it and paste it here.',
       'formatted-document':
         'This is a formatted document such as HWP, Word, PDF or RTF. Open it, copy the text and paste it here.',
+      'backup-file': 'This is a backup file of this app. Restore it instead.',
       binary: 'This is not a text file. Choose a .txt or .md file, or paste the text here.',
       'not-utf8':
         'The file is not UTF-8 text. Encodings such as CP949 and UTF-16 cannot be read. Open it, copy the text and paste it here.',
@@ -31,6 +32,7 @@ export const importCatalog = defineCatalog({
       title: 'Fit it to a skeleton',
       titlePlaceholder: 'Optional',
       genre: 'Genre',
+      joinsWork: 'It goes at the end of “{{title}}”.',
       instructions: 'Use the arrows to move a boundary, or tap a passage to choose its slot.',
       emptySlot: 'Still to write',
       moveUp: 'Start {{label}} one passage earlier',
@@ -44,6 +46,7 @@ export const importCatalog = defineCatalog({
       currentSlot: 'Current slot',
       movedCount_one: 'Moves this passage',
       movedCount_other: 'Moves {{count, number}} passages',
+      fillAllSlots: 'Fill every slot',
       confirm: 'Import and keep writing',
     },
     discard: {
@@ -70,6 +73,7 @@ export const importCatalog = defineCatalog({
       'too-large': '파일이 1MB를 넘어요. 한 장씩 복사해서 붙여 넣어 주세요.',
       'formatted-document':
         '한글(HWP), 워드, PDF, RTF처럼 서식이 든 문서예요. 문서를 열고 글을 복사해서 붙여 넣어 주세요.',
+      'backup-file': '글쓰기 공방의 백업 파일이에요. 복원하면 담긴 글을 모두 가져와요.',
       binary: '텍스트 파일이 아니에요. .txt나 .md 파일을 고르거나 글을 붙여 넣어 주세요.',
       'not-utf8':
         'UTF-8 텍스트가 아니에요. CP949나 UTF-16으로 저장한 파일은 읽지 못해요. 파일을 열고 글을 복사해서 붙여 넣어 주세요.',
@@ -80,6 +84,7 @@ export const importCatalog = defineCatalog({
       title: '뼈대에 맞추기',
       titlePlaceholder: '나중에 정해도 돼요',
       genre: '갈래',
+      joinsWork: '‘{{title}}’의 맨 뒤에 넣어요.',
       instructions: '화살표로 경계를 옮기거나, 대목을 눌러 칸을 골라요.',
       emptySlot: '이제 쓸 칸',
       moveUp: '{{label}} 한 대목 앞에서 시작',
@@ -92,6 +97,7 @@ export const importCatalog = defineCatalog({
       keepsOrder: '글 순서가 바뀌지 않게 사이에 있는 대목도 함께 옮겨요.',
       currentSlot: '지금 있는 칸',
       movedCount_other: '대목 {{count, number}}개를 옮겨요',
+      fillAllSlots: '모든 칸에 나누기',
       confirm: '가져와서 이어 쓰기',
     },
     discard: {
