@@ -57,8 +57,12 @@ test('does not retry a failure that was corrected', () => {
   expect(selectIds({ failed: { r1: 1 }, passed: { r1: 2 } })).toBe('r2 r3 r4 r5 r6');
 });
 
-test('includes unseen drills after five failures', () => {
-  expect(selectIds({ failed: { r1: 1, r2: 2, r3: 3, r4: 4, r5: 5 } })).toBe('r1 r2 r3 r6 r7');
+test('fills a session with five failures', () => {
+  expect(selectIds({ failed: { r1: 1, r2: 2, r3: 3, r4: 4, r5: 5 } })).toBe('r1 r2 r3 r4 r5');
+});
+
+test('selects unseen drills before a failure that was skipped', () => {
+  expect(selectIds({ failed: { r1: 1 }, skipped: 'r1' })).toBe('r2 r3 r4 r5 r6');
 });
 
 test('selects skipped drills after the unseen ones', () => {

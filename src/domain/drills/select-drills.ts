@@ -4,8 +4,7 @@ import { DRILL_TECHNIQUES, type DrillTechnique } from './drill-technique';
 
 export const SESSION_DRILL_COUNT = 5;
 
-/** Below `SESSION_DRILL_COUNT`, so that failed or skipped drills cannot block the others. */
-const MAX_RETRY_COUNT = 3;
+/** Below `SESSION_DRILL_COUNT`, so that skipped drills leave room for review. */
 const MAX_SKIPPED_COUNT = 2;
 
 /** In a mixed session, a technique yields to the next after this many unseen drills. */
@@ -84,11 +83,9 @@ export function selectDrills({
 }: SelectionInput): SelectedDrill[] {
   const unskipped = histories.filter(({ drill }) => !skippedDrillIds.includes(drill.id));
   const skipped = skippedDrillIds.flatMap((id) => histories.filter(({ drill }) => drill.id === id));
-  const retries = listAttempted(unskipped, 'retry');
   const candidates = new Set([
-    ...retries.slice(0, MAX_RETRY_COUNT),
+    ...listAttempted(unskipped, 'retry'),
     ...listUnseen(unskipped, flagCounts),
-    ...retries,
     ...skipped.filter(({ lastPassedAt }) => lastPassedAt === null).slice(0, MAX_SKIPPED_COUNT),
     ...listAttempted(unskipped, 'review'),
     ...skipped,

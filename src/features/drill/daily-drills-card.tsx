@@ -20,25 +20,34 @@ interface DailyDrillsCardProps {
   passedTodayCount: number;
 }
 
+function formatFaults(t: TFunction, drills: readonly SelectedDrill[]): string {
+  const techniques = drills.map(({ drill }) => drill.technique);
+  return Array.from(new Set(techniques), (technique) =>
+    t('drill.daily.faultCount', {
+      fault: t(`drill.fault.${technique}`),
+      drillCount: techniques.filter((candidate) => candidate === technique).length,
+    }),
+  ).join(', ');
+}
+
 /** Counts `drills` by reason, and the flagged ones by technique. */
 function formatReasons(t: TFunction, drills: readonly SelectedDrill[]): string {
-  const groups = new Map<string, SelectedDrill & { drillCount: number }>();
-  for (const { drill, reason } of drills) {
-    const key = reason === 'flagged' ? drill.technique : reason;
-    groups.set(key, { drill, reason, drillCount: (groups.get(key)?.drillCount ?? 0) + 1 });
-  }
-  return Array.from(groups.values(), ({ drill, reason, drillCount }) =>
-    t(`drill.daily.${reason}`, { drillCount, fault: t(`drill.fault.${drill.technique}`) }),
-  ).join(' · ');
+  return Array.from(new Set(drills.map(({ reason }) => reason)), (reason) => {
+    const group = drills.filter((selectedDrill) => selectedDrill.reason === reason);
+    return t(`drill.daily.${reason}`, { drillCount: group.length, faults: formatFaults(t, group) });
+  }).join(' · ');
 }
 
 export function DailyDrillsCard({ drills, passedTodayCount }: DailyDrillsCardProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const isDone = passedTodayCount >= SESSION_DRILL_COUNT;
-  const title = isDone
-    ? t('drill.daily.moreTitle', { passedCount: passedTodayCount })
-    : t('drill.daily.title');
+  const title =
+    passedTodayCount === 0
+      ? t('drill.daily.title')
+      : t(`drill.daily.${isDone ? 'doneTitle' : 'startedTitle'}`, {
+          passedCount: passedTodayCount,
+        });
   const reasons = formatReasons(t, drills);
 
   return (

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { countActivity } from '@/domain/progress/daily-log';
 import { useDatabaseQuery } from '@/providers/use-database-query';
 import { useSettings } from '@/providers/use-settings';
 import { useToday } from '@/providers/use-today';
@@ -21,7 +22,7 @@ export function DailyGoalProgress(): ReactNode {
   );
   if (!log) return null;
 
-  const activityCount = log.goalMet ? dailyGoal : log.drillsDone + log.sentencesWritten;
+  const activityCount = log.goalMet ? dailyGoal : countActivity(log);
   return (
     <Card style={styles.card}>
       <View style={styles.row}>

@@ -31,6 +31,7 @@ export function SessionHeader({
         style={styles.progress}
       />
       <Text
+        aria-hidden
         variant="caption"
         color="textSecondary"
         maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}

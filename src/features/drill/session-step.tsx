@@ -41,8 +41,9 @@ export function SessionStep({
     dispatch({ type: 'finishDrill', drillId: drill.id });
   }
 
+  /** A drill that was submitted in this step keeps the priority of its result. */
   function skipDrill(): void {
-    skippedDrills.addDrill(drill.id);
+    if (!step.grade) skippedDrills.addDrill(drill.id);
     finishDrill();
   }
 

@@ -43,7 +43,10 @@ export function TechniqueCard({ progress }: { progress: TechniqueProgress }): Re
             <TechniqueSample technique={technique} />
           )}
         </View>
-        <ProgressBar label={progressLabel} value={passedCount} maxValue={totalCount} />
+        {/* TalkBack would stop on the bar, whose value the card's label already gives. */}
+        <View aria-hidden>
+          <ProgressBar label={progressLabel} value={passedCount} maxValue={totalCount} />
+        </View>
         <View style={styles.figures}>
           <Text variant="caption" color="textSecondary">
             {passedCount}/{totalCount}

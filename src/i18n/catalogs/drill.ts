@@ -4,9 +4,11 @@ export const drillCatalog = defineCatalog({
   en: {
     daily: {
       title: 'Today’s five',
-      moreTitle: '{{passedCount}} passed today · Five more',
+      startedTitle: 'Today’s five · {{passedCount}} passed',
+      doneTitle: '{{passedCount}} passed today · Five more',
       retry: '{{drillCount}} to try again',
-      flagged: '{{drillCount}} on {{fault}} in your writing',
+      flagged: '{{faults}} in your writing',
+      faultCount: '{{drillCount}} on {{fault}}',
       unseen: '{{drillCount}} new',
       review: '{{drillCount}} to review',
     },
@@ -105,9 +107,11 @@ export const drillCatalog = defineCatalog({
   ko: {
     daily: {
       title: '오늘의 훈련 5문장',
-      moreTitle: '오늘 {{passedCount}}문장 통과 · 5문장 더',
+      startedTitle: '오늘의 훈련 · {{passedCount}}문장 통과',
+      doneTitle: '오늘 {{passedCount}}문장 통과 · 5문장 더',
       retry: '다시 볼 문장 {{drillCount}}',
-      flagged: '내 글에 잦은 {{fault}} {{drillCount}}',
+      flagged: '내 글에 잦은 {{faults}}',
+      faultCount: '{{fault}} {{drillCount}}',
       unseen: '새 문장 {{drillCount}}',
       review: '복습할 문장 {{drillCount}}',
     },
@@ -203,7 +207,7 @@ export const drillCatalog = defineCatalog({
       allPassedDescription: '이제 내 글에서도 이렇게 고쳐 보세요.',
       description: '남은 문장은 나중에 다시 나와요.',
       outcome: { passed: '통과', failed: '다시 볼 문장', skipped: '건너뛴 문장' },
-      goal: '오늘의 목표',
+      goal: '오늘 목표',
       goalMet: '채웠어요',
       continue: '5문장 더',
     },

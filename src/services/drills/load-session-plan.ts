@@ -7,7 +7,7 @@ import { sumFlagCountsByTechnique } from '@/storage/flag-count-repository';
 import { loadDrillHistories } from './load-drill-histories';
 import { loadTechniqueProgress } from './load-technique-progress';
 
-/** Plans a session from easy to hard. Without `technique`, it holds Drill home's `dailyDrills`. */
+/** Plans a session. Without `technique`, it holds Drill home's `dailyDrills`. */
 export async function loadSessionPlan(
   connection: Connection,
   technique: DrillTechnique | undefined,
@@ -21,9 +21,7 @@ export async function loadSessionPlan(
     skippedDrillIds,
   });
   return {
-    drills: selectedDrills
-      .map(({ drill }) => drill)
-      .sort((first, second) => first.difficulty - second.difficulty),
+    drills: selectedDrills.map(({ drill }) => drill),
     lessonTechniques: progress
       .filter(({ accuracy }) => accuracy === null)
       .map((entry) => entry.technique),
