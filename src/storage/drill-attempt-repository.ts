@@ -1,4 +1,4 @@
-import { and, desc, eq, max, type SQL, sql } from 'drizzle-orm';
+import { and, count, desc, eq, exists, max, type SQL, sql } from 'drizzle-orm';
 
 import type { AttemptTimes } from '@/domain/drills/drill-history';
 import type { DrillTechnique } from '@/domain/drills/drill-technique';
@@ -32,28 +32,52 @@ export async function hasPassedOnDate(
   return attempts.length > 0;
 }
 
+const REQUESTED_ID = sql<string>`requested_ids.value`;
+
+function toRequestedIdTable(drillIds: readonly string[]): SQL {
+  return sql`json_each(${JSON.stringify(drillIds)}) as requested_ids`;
+}
+
+function matchRequestedAttempts(passed: boolean): SQL | undefined {
+  return and(eq(drillAttempts.drillId, REQUESTED_ID), eq(drillAttempts.passed, passed));
+}
+
 /** Seeks the index twice for each of `drillIds`. GROUP BY would scan every attempt. */
 export async function getAttemptTimesByDrill(
   connection: Connection,
   drillIds: readonly string[],
 ): Promise<Map<string, AttemptTimes>> {
-  const requestedId = sql<string>`requested_ids.value`;
-
   function selectLatestTime(passed: boolean): SQL<string | null> {
     return sql`${connection
       .select({ at: max(drillAttempts.at) })
       .from(drillAttempts)
-      .where(and(eq(drillAttempts.drillId, requestedId), eq(drillAttempts.passed, passed)))}`;
+      .where(matchRequestedAttempts(passed))}`;
   }
 
   const rows = await connection
     .select({
-      drillId: requestedId,
+      drillId: REQUESTED_ID,
       lastPassedAt: selectLatestTime(true),
       lastFailedAt: selectLatestTime(false),
     })
-    .from(sql`json_each(${JSON.stringify(drillIds)}) as requested_ids`);
+    .from(toRequestedIdTable(drillIds));
   return new Map(rows.map(({ drillId, ...attemptTimes }) => [drillId, attemptTimes]));
+}
+
+/** Counts the members of `drillIds` that have a passed attempt, with one index seek for each. */
+export async function countPassedDrills(
+  connection: Connection,
+  drillIds: readonly string[],
+): Promise<number> {
+  const passedAttempts = connection
+    .select({ drillId: drillAttempts.drillId })
+    .from(drillAttempts)
+    .where(matchRequestedAttempts(true));
+  const [row] = await connection
+    .select({ drillCount: count() })
+    .from(toRequestedIdTable(drillIds))
+    .where(exists(passedAttempts));
+  return row?.drillCount ?? 0;
 }
 
 /** Lists the `passed` values of the latest `attemptCount` attempts of `technique`. */

@@ -5,14 +5,11 @@ import { type CalendarDay, listCalendarDays } from '@/domain/progress/list-calen
 import { getDailyLog, listGoalMetDates } from '@/storage/daily-log-repository';
 import type { Connection } from '@/storage/database';
 import { getSettings } from '@/storage/settings-repository';
-import { getWritingTotals, type WritingTotals } from '@/storage/writing-totals-repository';
 
 import { loadTechniqueProgress } from '../drills/load-technique-progress';
+import { loadProgressTotals, type ProgressTotals } from './load-progress-totals';
 
-export interface GrowthData extends WritingTotals {
-  passedDrillCount: number;
-  /** Finished pieces plus distinct passed drills. It decides the title. */
-  pointCount: number;
+export interface GrowthData extends ProgressTotals {
   streak: number;
   calendarDays: CalendarDay[];
   todayLog: DailyLog;
@@ -21,18 +18,13 @@ export interface GrowthData extends WritingTotals {
 }
 
 export async function loadGrowth(connection: Connection, today: string): Promise<GrowthData> {
-  const totals = await getWritingTotals(connection);
   const goalMetDates = await listGoalMetDates(connection);
-  const techniques = await loadTechniqueProgress(connection);
-  const passedDrillCount = techniques.reduce((total, { passedCount }) => total + passedCount, 0);
   return {
-    ...totals,
-    passedDrillCount,
-    pointCount: totals.finishedPieceCount + passedDrillCount,
+    ...(await loadProgressTotals(connection)),
     streak: computeStreak(goalMetDates, today),
     calendarDays: listCalendarDays(goalMetDates, today),
     todayLog: await getDailyLog(connection, today),
     dailyGoal: (await getSettings(connection)).dailyGoal,
-    techniques,
+    techniques: await loadTechniqueProgress(connection),
   };
 }

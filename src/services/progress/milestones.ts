@@ -1,8 +1,10 @@
+import { computeStreak } from '@/domain/progress/compute-streak';
 import { getWriterTitle, type WriterTitle } from '@/domain/progress/writer-title';
+import { getDailyLog, listGoalMetDates } from '@/storage/daily-log-repository';
 import type { Connection } from '@/storage/database';
 import { getSettings, updateSettings } from '@/storage/settings-repository';
 
-import { loadGrowth } from './load-growth';
+import { loadProgressTotals } from './load-progress-totals';
 
 /** What the writer has reached and has not been told of. At least one field is set. */
 export interface Milestone {
@@ -10,12 +12,14 @@ export interface Milestone {
   earnedTitle: WriterTitle | null;
 }
 
+/** Runs after every write, so it reads the streak only for a newly met goal. */
 export async function findMilestone(
   connection: Connection,
   today: string,
 ): Promise<Milestone | null> {
   const { acknowledgedGoalDate, acknowledgedTitleThreshold } = await getSettings(connection);
-  const { pointCount, streak, todayLog } = await loadGrowth(connection, today);
+  const todayLog = await getDailyLog(connection, today);
+  const { pointCount } = await loadProgressTotals(connection);
   const title = getWriterTitle(pointCount);
   // Travel to the west can return to a date before `acknowledgedGoalDate`.
   const isGoalNew =
@@ -23,7 +27,9 @@ export async function findMilestone(
   const isTitleNew = title.threshold > acknowledgedTitleThreshold;
   if (!isGoalNew && !isTitleNew) return null;
   return {
-    metGoal: isGoalNew ? { date: today, streak } : null,
+    metGoal: isGoalNew
+      ? { date: today, streak: computeStreak(await listGoalMetDates(connection), today) }
+      : null,
     earnedTitle: isTitleNew ? title : null,
   };
 }

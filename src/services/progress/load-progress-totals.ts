@@ -1,0 +1,19 @@
+import { getDrills } from '@/catalog/drills';
+import type { Connection } from '@/storage/database';
+import { countPassedDrills } from '@/storage/drill-attempt-repository';
+import { getWritingTotals, type WritingTotals } from '@/storage/writing-totals-repository';
+
+export interface ProgressTotals extends WritingTotals {
+  passedDrillCount: number;
+  /** Finished pieces plus distinct passed drills. It decides the title. */
+  pointCount: number;
+}
+
+export async function loadProgressTotals(connection: Connection): Promise<ProgressTotals> {
+  const totals = await getWritingTotals(connection);
+  const passedDrillCount = await countPassedDrills(
+    connection,
+    getDrills().map(({ id }) => id),
+  );
+  return { ...totals, passedDrillCount, pointCount: totals.finishedPieceCount + passedDrillCount };
+}
