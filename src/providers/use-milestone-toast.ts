@@ -19,7 +19,10 @@ const ANNOUNCEMENT_DELAY_MS = 800;
 
 function formatMilestone({ metGoal, earnedTitle }: Milestone, t: TFunction): string {
   const sentences = [
-    metGoal && t('growth.milestone.goal', { count: metGoal.streak }),
+    metGoal &&
+      t(`growth.milestone.${metGoal.streak === 1 ? 'firstGoal' : 'goal'}`, {
+        streak: metGoal.streak,
+      }),
     earnedTitle &&
       t('growth.milestone.title', { title: t(`growth.title.names.${earnedTitle.id}`) }),
   ];

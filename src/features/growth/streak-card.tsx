@@ -35,8 +35,8 @@ export function StreakCard({ growth }: { growth: GrowthData }): ReactNode {
           {t('common.time.today')}{' '}
           <Text variant="captionStrong" color="accent">
             {activityCount}
-          </Text>{' '}
-          / {dailyGoal}
+          </Text>
+          {activityCount <= dailyGoal && ` / ${dailyGoal}`}
         </Text>
       </CardHeader>
       <StreakCalendar days={calendarDays} />

@@ -47,8 +47,8 @@ export const growthCatalog = defineCatalog({
       hint: 'Starts drills for this technique',
     },
     milestone: {
-      goal_one: 'You met today’s goal. Your streak starts here.',
-      goal_other: 'You met today’s goal, {{count, number}} days in a row.',
+      firstGoal: 'You met today’s goal. Your streak starts here.',
+      goal: 'You met today’s goal, {{streak, number}} days in a row.',
       title: 'You earned a new title: {{title}}.',
     },
   },
@@ -88,13 +88,14 @@ export const growthCatalog = defineCatalog({
     accuracy: {
       heading: '기법별 정답률',
       window: '최근 {{attemptCount}}회',
-      invitation: '기법을 골라 한 문제만 풀어 보세요. 첫 답부터 막대가 자라요.',
+      invitation: '기법을 골라 한 문장만 고쳐 보세요. 첫 답부터 막대가 자라요.',
       noAttempts: '아직 풀지 않았어요',
       lowest: '가장 낮아요',
       hint: '이 기법 훈련을 시작해요',
     },
     milestone: {
-      goal_other: '오늘 목표를 채웠어요. {{count, number}}일째 쓰고 있어요.',
+      firstGoal: '오늘 목표를 채웠어요. 내일도 이어 가요.',
+      goal: '오늘 목표를 채웠어요. {{streak, number}}일째 쓰고 있어요.',
       title: '‘{{title}}’ 칭호를 얻었어요.',
     },
   },
