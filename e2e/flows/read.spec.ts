@@ -7,6 +7,7 @@ import { getSkeletonSlot } from '@/catalog/skeletons';
 import { test } from '../support/preview-test';
 
 const STORY_ID = 'yi-hyoseok-memilkkot-pil-muryeop';
+const SAVE_WAIT_MS = 2000;
 
 function loadText(textId: string) {
   return JSON.parse(readFileSync(`content/literature/generated/${textId}.json`, 'utf8'));
@@ -19,6 +20,14 @@ function loadNotes(textId: string) {
     note,
     quote: body.slice(start, end).split('\n')[0],
   }));
+}
+
+/** Scrolls Reader from its start, waits until the position is saved, and goes back. */
+async function scrollAndLeave({ page, preview, t }, distance: number) {
+  await page.getByText(t('read.reader.introduction')).hover();
+  await page.mouse.wheel(0, distance);
+  await page.waitForTimeout(SAVE_WAIT_MS);
+  await preview.pressButton(t('common.back'));
 }
 
 test('opens a real text from the Editor, shows a note and returns', async ({
@@ -86,6 +95,42 @@ test('reopens a text at the remembered paragraph', async ({ page, preview, t }) 
   await listRow.click();
 
   await expect(paragraph).toBeInViewport({ ratio: 1 });
+});
+
+test('reopens one tall paragraph at the remembered line', async ({ page, preview, t }) => {
+  const progressLine = page.getByRole('progressbar');
+  await preview.open('/read');
+  await preview.pressButton(t('common.search'));
+  await page.getByLabel(t('read.searchLabel')).fill('ㅁㄱㄱㄹ');
+  await page.getByRole('link').click();
+  await scrollAndLeave({ page, preview, t }, 1500);
+
+  await page.getByRole('link').click();
+
+  await expect(progressLine).toHaveAttribute('aria-valuenow', /^[4-7]\d$/);
+});
+
+test('shows a model opening at the start and keeps the reading position', async ({
+  page,
+  preview,
+  t,
+}) => {
+  const introduction = page.getByText(t('read.reader.introduction'));
+  await preview.open('/text/na-dohyang-geumeumdal');
+  await scrollAndLeave({ page, preview, t }, 600);
+  await preview.pressButton(t('write.newDraft'));
+  await preview.pressButton(t('common.genre.essay'));
+  await page
+    .getByRole('button', { name: t('editor.openings.title') })
+    .first()
+    .click();
+
+  await page.getByRole('link', { name: /그믐달 · 나도향/ }).click();
+  await expect(introduction).toBeInViewport();
+
+  await scrollAndLeave({ page, preview, t }, 0);
+  await preview.open('/text/na-dohyang-geumeumdal');
+  await expect(page.getByRole('progressbar')).toHaveAttribute('aria-valuenow', /^\d\d$/);
 });
 
 test('marks one tall paragraph as read only at its end', async ({ page, preview, t }) => {

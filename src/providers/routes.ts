@@ -22,8 +22,9 @@ export function getWorkRoute(workId: string, params?: { finishedPieceId: string 
   return { pathname: '/work/[workId]', params: { workId, ...params } };
 }
 
-export function getReaderRoute(textId: string): Href {
-  return { pathname: '/text/[textId]', params: { textId } };
+/** `position: 'start'` makes Reader ignore the stored reading position. */
+export function getReaderRoute(textId: string, params?: { position: 'start' }): Href {
+  return { pathname: '/text/[textId]', params: { textId, ...params } };
 }
 
 /** Without `technique`, the session holds today's five drills. */

@@ -4,7 +4,7 @@ import type { Connection } from './database';
 import { readingStates } from './schema';
 
 export interface ReadingPosition {
-  /** The index of the first visible paragraph. */
+  /** An index into the result of `listScrollAnchors`. */
   paragraphIndex: number;
   isEndVisible: boolean;
 }
@@ -17,7 +17,7 @@ export async function listReadTextIds(connection: Connection): Promise<string[]>
   return rows.map((row) => row.textId);
 }
 
-/** Returns the index of the paragraph at which `textId` opens. */
+/** Returns the `paragraphIndex` at which `textId` opens. */
 export async function getResumeIndex(connection: Connection, textId: string): Promise<number> {
   const [row] = await connection
     .select({ paragraphIndex: readingStates.paragraphIndex })

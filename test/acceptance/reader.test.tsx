@@ -1,4 +1,5 @@
 import { screen, within } from 'expo-router/testing-library';
+import { AccessibilityInfo, Platform } from 'react-native';
 
 import {
   advanceTime,
@@ -16,6 +17,8 @@ async function openText(textId, options = {}) {
   await renderApp(services, `/text/${textId}`);
   return services;
 }
+
+afterEach(() => jest.restoreAllMocks());
 
 test('shows the technique and note of an underlined span', async () => {
   await openText(ESSAY_ID);
@@ -45,6 +48,27 @@ test('shows the meaning of a glossed word', async () => {
   await pressByRole('link', '여우비');
 
   expect(screen.getByText('볕이 난 날 잠깐 오다 그치는 비')).toBeOnTheScreen();
+});
+
+test('does not underline a gloss on Android', async () => {
+  await openText(ESSAY_ID);
+  jest.replaceProperty(Platform, 'OS', 'android');
+
+  await pressByRole('link', '살이 부러진 우산 같아서');
+
+  expect(screen.getByRole('link', { name: '여우비' })).not.toHaveStyle({
+    textDecorationLine: 'underline',
+  });
+});
+
+test('announces the meaning of a glossed word to a screen reader', async () => {
+  await openText(ESSAY_ID);
+
+  await pressByRole('link', '여우비');
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    '볕이 난 날 잠깐 오다 그치는 비',
+  );
 });
 
 test('shows a gloss with the note of the annotation that covers it', async () => {
@@ -138,6 +162,17 @@ test('starts a free draft with the technique as its guide', async () => {
   expect(screen.getByText(/^Metaphor: .*“살이 부러진 우산 같아서”/)).toBeOnTheScreen();
 });
 
+test('returns from the draft to the open note', async () => {
+  await openText(ESSAY_ID);
+  await pressByRole('link', '살이 부러진 우산 같아서');
+  await pressButton('Try this technique');
+  await advanceTime(1000);
+
+  await pressButton('Back');
+
+  expect(screen.getByRole('heading', { name: 'Metaphor' })).toBeOnTheScreen();
+});
+
 test('shows the not-found state for an unknown text', async () => {
   await openText('unknown');
 
@@ -147,7 +182,7 @@ test('shows the not-found state for an unknown text', async () => {
 test('links to the credits from the end of a text', async () => {
   await openText(ESSAY_ID);
 
-  await pressByRole('link', 'Sources and licences');
+  await pressByRole('link', 'Credits and licences');
 
   expect(screen).toHavePathname('/credits');
 });

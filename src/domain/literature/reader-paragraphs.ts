@@ -22,6 +22,10 @@ export function isAnnotation(mark: TextMark): mark is Annotation {
   return 'technique' in mark;
 }
 
+export function getMarkExplanation(mark: TextMark): string {
+  return isAnnotation(mark) ? mark.note : mark.meaning;
+}
+
 export function splitReaderParagraphs({
   body,
   slotStarts,

@@ -37,7 +37,7 @@ export function ModelOpeningsSheet({
 
   function openReader(textId: string): void {
     onClose();
-    router.navigate(getReaderRoute(textId));
+    router.navigate(getReaderRoute(textId, { position: 'start' }));
   }
 
   const footer = hasOthers ? (
@@ -50,7 +50,12 @@ export function ModelOpeningsSheet({
   ) : undefined;
 
   return (
-    <Sheet title={t('editor.openings.title')} footer={footer} onClose={onClose}>
+    <Sheet
+      title={t('editor.openings.title')}
+      contentKey={String(pageIndex)}
+      footer={footer}
+      onClose={onClose}
+    >
       <Text variant="caption" color="textSecondary">
         {t('editor.openings.description')}
       </Text>

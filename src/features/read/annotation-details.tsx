@@ -55,7 +55,7 @@ export function AnnotationDetails({
           onPress={() => nextAnnotation && onSelect(nextAnnotation)}
         />
       </View>
-      <View aria-live="polite" style={styles.note}>
+      <View style={styles.note}>
         <Text variant="heading" numberOfLines={2}>
           {quoteSpan(text.body, annotation)}
         </Text>

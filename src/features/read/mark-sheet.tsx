@@ -1,10 +1,15 @@
 import PenLine from 'lucide-react-native/icons/pen-line';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import type { Annotation, Gloss, LiteraryText } from '@/domain/literature/literary-text';
-import { isAnnotation, quoteSpan, type TextMark } from '@/domain/literature/reader-paragraphs';
+import {
+  getMarkExplanation,
+  isAnnotation,
+  quoteSpan,
+  type TextMark,
+} from '@/domain/literature/reader-paragraphs';
 import { useStartDraft } from '@/providers/use-start-draft';
 import { Button } from '@/ui/button';
 import { InlineSheet } from '@/ui/sheet';
@@ -21,6 +26,11 @@ interface MarkSheetProps {
 }
 
 export function MarkSheet({ text, mark, onSelectMark, ...sheetProps }: MarkSheetProps): ReactNode {
+  // The sheet does not take the screen reader's focus, and iOS has no live regions.
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(getMarkExplanation(mark));
+  }, [mark]);
+
   if (!isAnnotation(mark)) {
     return (
       <InlineSheet {...sheetProps}>
@@ -38,7 +48,7 @@ export function MarkSheet({ text, mark, onSelectMark, ...sheetProps }: MarkSheet
 function GlossDetails({ text, gloss }: { text: LiteraryText; gloss: Gloss }): ReactNode {
   const { t } = useTranslation();
   return (
-    <View aria-live="polite" style={styles.gloss}>
+    <View style={styles.gloss}>
       <Text role="heading" variant="captionStrong" color="textSecondary">
         {t('read.reader.gloss')}
       </Text>

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { type TextStyle, View } from 'react-native';
+import { Platform, type TextStyle, View } from 'react-native';
 
 import type { Genre } from '@/domain/genre';
 import type { LiteraryText } from '@/domain/literature/literary-text';
@@ -48,6 +48,8 @@ export function ParagraphView({
   onSelectMark,
 }: ParagraphViewProps): ReactNode {
   const styles = useStyles();
+  // Android draws every underline solid and in the text color, which a gloss would share with a note.
+  const glossStyle = Platform.OS === 'android' ? styles.tintedGloss : styles.dottedGloss;
   return (
     <View>
       {isSkeletonVisible && paragraph.slotKey && (
@@ -65,7 +67,7 @@ export function ParagraphView({
               role="link"
               onPress={() => onSelectMark(mark)}
               style={[
-                isAnnotation(mark) ? styles.annotation : styles.gloss,
+                isAnnotation(mark) ? styles.annotation : glossStyle,
                 mark === selectedMark && styles.selectedMark,
               ]}
             >
@@ -81,13 +83,13 @@ export function ParagraphView({
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  // Android ignores the color and style of an underline, so the background tells the two apart.
   annotation: {
     backgroundColor: colors.accentMuted,
     textDecorationLine: 'underline',
     textDecorationColor: colors.accent,
   },
-  gloss: {
+  tintedGloss: { backgroundColor: colors.surfaceMuted },
+  dottedGloss: {
     textDecorationLine: 'underline',
     textDecorationStyle: 'dotted',
     textDecorationColor: colors.textSecondary,

@@ -9,6 +9,7 @@ import {
   splitReaderParagraphs,
   type TextMark,
 } from '@/domain/literature/reader-paragraphs';
+import { findAnchorIndex, listScrollAnchors } from '@/domain/literature/scroll-anchors';
 import { ProgressBar } from '@/ui/progress-bar';
 import { VirtualList } from '@/ui/virtual-list';
 
@@ -48,14 +49,14 @@ export function ReaderBody({
   const listRef = useRef<LegendListRef>(null);
   const [paragraphs] = useState(() => splitReaderParagraphs(text));
   const [rows] = useState<ReaderRow[]>(() => [...paragraphs, 'end']);
-  // Index 0 would skip the title. An index from a backup of another corpus can be out of range.
-  const [initialScrollIndex] = useState(
-    resumeIndex > 0 && resumeIndex < paragraphs.length ? resumeIndex : undefined,
-  );
+  const [anchors] = useState(() => listScrollAnchors(paragraphs));
+  // The first anchor would skip the title.
+  const [initialAnchor] = useState(resumeIndex > 0 ? anchors[resumeIndex] : undefined);
+  const isEndVisibleRef = useRef(false);
   const [progressPercent, setProgressPercent] = useState(0);
   const [listHeight, setListHeight] = useState(0);
   const readerScroll = useReaderScroll(listRef, paragraphs);
-  const savePosition = useSavePosition(text.id);
+  const savePosition = useSavePosition(text.id, resumeIndex);
   const { selectedMark, isSkeletonVisible } = appearance;
 
   const revealSpan = useEffectEvent(readerScroll.revealSpan);
@@ -63,17 +64,18 @@ export function ReaderBody({
     if (selectedMark && sheetHeight) revealSpan(selectedMark, listHeight - sheetHeight);
   }, [selectedMark, listHeight, sheetHeight]);
 
-  function updateProgress(): void {
+  function updatePosition(): void {
     setProgressPercent(readerScroll.getProgressPercent());
+    savePosition({
+      paragraphIndex: findAnchorIndex(anchors, readerScroll.getPosition()),
+      isEndVisible: isEndVisibleRef.current,
+    });
   }
 
   function handleViewableRows({ viewableItems }: OnViewableItemsChangedInfo<ReaderRow>): void {
     if (viewableItems.length === 0) return;
-    updateProgress();
-    savePosition({
-      paragraphIndex: Math.min(...viewableItems.map(({ index }) => index)),
-      isEndVisible: viewableItems.some(({ item }) => item === 'end'),
-    });
+    isEndVisibleRef.current = viewableItems.some(({ item }) => item === 'end');
+    updatePosition();
   }
 
   return (
@@ -96,14 +98,14 @@ export function ReaderBody({
         extraData={appearance}
         keyExtractor={(_, index) => String(index)}
         estimatedItemSize={text.genre === 'poem' ? 50 : 140}
-        initialScrollIndex={initialScrollIndex}
+        initialScrollIndex={initialAnchor}
         bottomSpace={sheetHeight}
         contentContainerStyle={styles.page}
         viewabilityConfig={VIEWABILITY_CONFIG}
         onViewableItemsChanged={handleViewableRows}
         onMetricsChange={readerScroll.handleMetricsChange}
         onLayout={(event) => setListHeight(event.nativeEvent.layout.height)}
-        onScroll={updateProgress}
+        onScroll={updatePosition}
         ListHeaderComponent={<TitleBlock text={text} />}
         renderItem={({ item }) =>
           item === 'end' ? (

@@ -1,3 +1,4 @@
+import { keepPreviousData } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useMemo } from 'react';
 
@@ -12,15 +13,16 @@ import { StackHeader } from '@/ui/stack-header';
 import { Reader } from './reader';
 
 export function ReaderScreen(): ReactNode {
-  const { textId } = useLocalSearchParams<{ textId: string }>();
+  const { textId, position } = useLocalSearchParams<{ textId: string; position?: string }>();
   const { literature } = useServices();
   // Marks are compared by identity, and each `loadText` call can return new objects.
   const text = useMemo(() => literature.loadText(textId), [literature, textId]);
   const resumeIndexQuery = useDatabaseQuery(
     ['resume-index', textId],
     (connection) => getResumeIndex(connection, textId),
-    // A cached index would open the text at an earlier position.
-    { gcTime: 0 },
+    // A cached index would open the text at an earlier position. The placeholder keeps `Reader`
+    // mounted when the query reloads after another screen has covered this one.
+    { gcTime: 0, placeholderData: keepPreviousData },
   );
 
   if (!text || resumeIndexQuery.isPending) {
@@ -32,9 +34,10 @@ export function ReaderScreen(): ReactNode {
     );
   }
   // The text is bundled, so it opens at its start when the query fails.
+  const resumeIndex = position === 'start' ? 0 : (resumeIndexQuery.data ?? 0);
   return (
     <Screen>
-      <Reader key={text.id} text={text} resumeIndex={resumeIndexQuery.data ?? 0} />
+      <Reader key={text.id} text={text} resumeIndex={resumeIndex} />
     </Screen>
   );
 }

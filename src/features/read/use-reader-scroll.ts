@@ -3,15 +3,20 @@ import { type RefObject, useRef } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import type { ReaderParagraph } from '@/domain/literature/reader-paragraphs';
+import type { ScrollAnchor } from '@/domain/literature/scroll-anchors';
 import type { Span } from '@/domain/text/span';
 
 /** Covers the error of estimating the position of a span from its character offsets. */
 const VISIBILITY_MARGIN = 56;
+/** A row that shows less than this shows only its bottom margin. */
+const MIN_VISIBLE_HEIGHT = 16;
 
 interface ReaderScroll {
   handleMetricsChange(metrics: LegendListMetrics): void;
   /** Returns 0 at the top of the list, and 100 once the last paragraph is entirely visible. */
   getProgressPercent(): number;
+  /** Returns the first visible paragraph, and the position in it if it exceeds the viewport. */
+  getPosition(): ScrollAnchor;
   /** Moves the paragraph that holds `bodyOffset` to the top. */
   scrollToParagraph(bodyOffset: number): void;
   /** Centers `span` in the top `visibleHeight` of the list, unless it is already well inside. */
@@ -40,6 +45,20 @@ export function useReaderScroll(
       const { positionAtIndex, scroll, scrollLength } = listRef.current.getState();
       const endScroll = headerHeightRef.current + positionAtIndex(paragraphs.length) - scrollLength;
       return scroll >= endScroll ? 100 : Math.floor((100 * Math.max(0, scroll)) / endScroll);
+    },
+
+    getPosition() {
+      if (!listRef.current) return { index: 0, viewPosition: 0 };
+      const { positionAtIndex, sizeAtIndex, scroll, scrollLength } = listRef.current.getState();
+      const topY = scroll - headerHeightRef.current;
+      const index = paragraphs.findIndex(
+        (paragraph, rowIndex) =>
+          paragraph === paragraphs.at(-1) ||
+          positionAtIndex(rowIndex + 1) > topY + MIN_VISIBLE_HEIGHT,
+      );
+      const overflowHeight = sizeAtIndex(index) - scrollLength;
+      const hiddenHeight = Math.max(0, topY - positionAtIndex(index));
+      return { index, viewPosition: overflowHeight > 0 ? hiddenHeight / overflowHeight : 0 };
     },
 
     scrollToParagraph(bodyOffset) {

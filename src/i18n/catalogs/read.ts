@@ -37,7 +37,7 @@ export const readCatalog = defineCatalog({
       rhythm: 'Repeat a word or a phrase pattern, then read it aloud.',
     },
     credits: {
-      title: 'Sources and licences',
+      title: 'Credits and licences',
       section: { literature: 'Literature', fonts: 'Fonts', libraries: 'Libraries' },
       publicDomain:
         'These works are in the public domain: their authors died more than 70 years ago.',
