@@ -1,7 +1,8 @@
 import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { BannerProps } from '@/platform/ads';
+import { Text } from '@/ui/text';
 
 import type { FakeAds } from './fake-ads';
 
@@ -29,18 +30,13 @@ export function FakeBanner({
   if (!isLoaded) return null;
   return (
     <View style={styles.banner}>
-      <Text style={styles.label}>Test ad</Text>
+      <Text variant="caption" color="textSecondary">
+        Test ad
+      </Text>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  banner: {
-    width: 320,
-    height: 50,
-    alignItems: 'center',
-    justifyContent: 'center',
-    backgroundColor: '#6B6B6B',
-  },
-  label: { color: '#FFFFFF', fontSize: 13 },
+  banner: { width: 320, height: 50, alignItems: 'center', justifyContent: 'center' },
 });
