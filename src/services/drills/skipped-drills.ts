@@ -6,6 +6,7 @@ export interface SkippedDrills {
   store: StoreApi<{ drillIds: readonly string[] }>;
   addDrill(drillId: string): void;
   removeDrill(drillId: string): void;
+  removeAllDrills(): void;
 }
 
 export function createSkippedDrills(): SkippedDrills {
@@ -16,5 +17,6 @@ export function createSkippedDrills(): SkippedDrills {
     store,
     addDrill: (drillId) => store.setState({ drillIds: [...listOtherIds(drillId), drillId] }),
     removeDrill: (drillId) => store.setState({ drillIds: listOtherIds(drillId) }),
+    removeAllDrills: () => store.setState({ drillIds: [] }),
   };
 }

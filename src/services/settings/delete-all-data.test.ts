@@ -165,3 +165,12 @@ describe('when the commit fails', () => {
     expect(await readSlotTexts(services, pieceId)).toEqual([UNSAVED_TEXT]);
   });
 });
+
+test('clears the skipped drills', async () => {
+  const services = await createTestServices();
+  services.skippedDrills.addDrill(getDrills()[0].id);
+
+  await deleteAllData(services);
+
+  expect(services.skippedDrills.store.getState().drillIds).toEqual([]);
+});

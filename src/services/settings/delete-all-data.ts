@@ -12,6 +12,7 @@ export async function deleteAllData({
   pieceSessions,
   reminders,
   sharing,
+  skippedDrills,
 }: AppServices): Promise<DeleteAllOutcome> {
   await database.write(async (connection) => {
     const { adFree, lastPurchaseCheck } = await getSettings(connection);
@@ -20,6 +21,7 @@ export async function deleteAllData({
   });
   // Follows the commit, so that a failed delete keeps unsaved text. A queued save finds no piece.
   pieceSessions.discardAll();
+  skippedDrills.removeAllDrills();
 
   const cleanupResults = await Promise.allSettled([
     sharing.deleteCachedFiles(),
