@@ -1,4 +1,4 @@
-import { DateTime } from 'luxon';
+import { toDayNumber } from '@/domain/progress/day-number';
 
 import prompts from '../../content/prompts.json';
 
@@ -9,8 +9,7 @@ export interface DailyPrompt {
 
 /** Returns the prompt for the local `date` (YYYY-MM-DD). Consecutive dates go through all prompts. */
 export function getDailyPrompt(date: string): DailyPrompt {
-  const dayNumber = DateTime.fromISO(date, { zone: 'utc' }).diff(DateTime.fromMillis(0)).as('days');
-  const prompt = prompts.at(dayNumber % prompts.length);
+  const prompt = prompts.at(toDayNumber(date) % prompts.length);
   if (!prompt) throw new RangeError(`content/prompts.json has no prompt for date ${date}`);
   return prompt;
 }

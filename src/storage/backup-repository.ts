@@ -2,7 +2,7 @@ import { and, eq, getTableColumns, isNull, type SQL, sql } from 'drizzle-orm';
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 
 import type { Backup } from '@/domain/backup/backup-format';
-import { fillSkeleton, type PieceContent, type SlotText } from '@/domain/drafts/piece-content';
+import { fillSkeleton, type PieceContent } from '@/domain/drafts/piece-content';
 
 import type { Connection } from './database';
 import { IS_LISTED_PIECE, type PieceRow } from './piece-repository';
@@ -14,9 +14,9 @@ import {
   pieces,
   readingStates,
   revisions,
-  slotTexts,
   works,
 } from './schema';
+import { getSlotsByPieceId } from './slot-text-repository';
 
 type LearningRecords = Pick<
   Backup,
@@ -27,13 +27,7 @@ type LearningRecords = Pick<
 export async function readLibrary(
   connection: Connection,
 ): Promise<Pick<Backup, 'works' | 'pieces'>> {
-  const slotRows = await connection
-    .select({ pieceId: slotTexts.pieceId, slotKey: slotTexts.slotKey, text: slotTexts.text })
-    .from(slotTexts);
-  const slotsByPieceId = new Map<string, SlotText[]>();
-  for (const row of slotRows)
-    slotsByPieceId.set(row.pieceId, [...(slotsByPieceId.get(row.pieceId) ?? []), row]);
-
+  const slotsByPieceId = await getSlotsByPieceId(connection);
   const pieceRows = await connection
     .select()
     .from(pieces)

@@ -1,5 +1,6 @@
 import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 
+import { createTaskQueue } from '@/domain/create-task-queue';
 import type { SqlDriver } from '@/platform/sql-driver';
 
 import { applyMigrations } from './apply-migrations';
@@ -39,13 +40,7 @@ export async function openDatabase(driver: SqlDriver): Promise<Database> {
     { casing: 'snake_case' },
   );
   const writeListeners = new Set<() => void>();
-  let queueTail: Promise<unknown> = Promise.resolve();
-
-  function enqueueTask<Result>(task: () => Promise<Result>): Promise<Result> {
-    const result = queueTail.then(task);
-    queueTail = result.catch(() => undefined);
-    return result;
-  }
+  const enqueueTask = createTaskQueue();
 
   return {
     read: (callback) => enqueueTask(() => callback(connection)),

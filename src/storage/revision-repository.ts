@@ -1,5 +1,6 @@
 import { desc, eq, inArray } from 'drizzle-orm';
 
+import { countSlotCharacters } from '@/domain/drafts/piece-content';
 import type { Revision, RevisionSummary } from '@/domain/revisions/revision';
 
 import type { Connection } from './database';
@@ -29,9 +30,10 @@ export async function findRevision(
 
 export async function insertRevision(
   connection: Connection,
-  revision: Omit<Revision, 'id'>,
+  revision: Omit<Revision, 'id' | 'characterCount'>,
 ): Promise<void> {
-  await connection.insert(revisions).values(revision);
+  const characterCount = countSlotCharacters(revision.content.slots);
+  await connection.insert(revisions).values({ ...revision, characterCount });
 }
 
 export async function deleteRevisions(

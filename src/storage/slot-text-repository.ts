@@ -1,11 +1,12 @@
-import { eq, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 
 import type { Piece } from '@/domain/drafts/piece';
 import { fillSkeleton, type PieceContent, type SlotText } from '@/domain/drafts/piece-content';
 import { toSearchText } from '@/domain/text/search-text';
 
 import type { Connection } from './database';
-import { slotTexts } from './schema';
+import { IS_LISTED_PIECE } from './piece-repository';
+import { pieces, slotTexts } from './schema';
 
 export async function getPieceContent(
   connection: Connection,
@@ -16,6 +17,23 @@ export async function getPieceContent(
     .from(slotTexts)
     .where(eq(slotTexts.pieceId, piece.id));
   return { title: piece.title, slots: fillSkeleton(piece.genre, storedSlots) };
+}
+
+/** Reads the slots of every listed piece, or of those in `workId`, in one query. */
+export async function getSlotsByPieceId(
+  connection: Connection,
+  workId?: string,
+): Promise<Map<string, SlotText[]>> {
+  const rows = await connection
+    .select({ pieceId: slotTexts.pieceId, slotKey: slotTexts.slotKey, text: slotTexts.text })
+    .from(pieces)
+    .innerJoin(slotTexts, eq(slotTexts.pieceId, pieces.id))
+    .where(and(IS_LISTED_PIECE, workId ? eq(pieces.workId, workId) : undefined));
+  const slotsByPieceId = new Map<string, SlotText[]>();
+  for (const { pieceId, ...slot } of rows) {
+    slotsByPieceId.set(pieceId, [...(slotsByPieceId.get(pieceId) ?? []), slot]);
+  }
+  return slotsByPieceId;
 }
 
 export async function upsertSlotTexts(

@@ -1,14 +1,13 @@
 import { and, asc, count, desc, eq, isNull, sql } from 'drizzle-orm';
 
 import type { Piece } from '@/domain/drafts/piece';
-import type { SlotText } from '@/domain/drafts/piece-content';
 import type { Genre } from '@/domain/genre';
 import { toSearchText } from '@/domain/text/search-text';
 import type { Work, WorkSummary } from '@/domain/works/work';
 
 import type { Connection } from './database';
 import { IS_LISTED_PIECE } from './piece-repository';
-import { pieces, slotTexts, works } from './schema';
+import { pieces, works } from './schema';
 
 /** A row of a work's table of contents. */
 export type ContentsEntry = Pick<
@@ -72,23 +71,6 @@ export function listWorkContents(connection: Connection, workId: string): Promis
     .from(pieces)
     .where(and(eq(pieces.workId, workId), IS_LISTED_PIECE))
     .orderBy(asc(pieces.orderIndex));
-}
-
-/** Reads the slots of every piece of a work in one query, keyed by piece id. */
-export async function getWorkSlotTexts(
-  connection: Connection,
-  workId: string,
-): Promise<Map<string, SlotText[]>> {
-  const rows = await connection
-    .select({ pieceId: slotTexts.pieceId, slotKey: slotTexts.slotKey, text: slotTexts.text })
-    .from(pieces)
-    .innerJoin(slotTexts, eq(slotTexts.pieceId, pieces.id))
-    .where(and(eq(pieces.workId, workId), IS_LISTED_PIECE));
-  const slotsByPieceId = new Map<string, SlotText[]>();
-  for (const { pieceId, ...slot } of rows) {
-    slotsByPieceId.set(pieceId, [...(slotsByPieceId.get(pieceId) ?? []), slot]);
-  }
-  return slotsByPieceId;
 }
 
 export async function insertWork(connection: Connection, work: Work): Promise<void> {

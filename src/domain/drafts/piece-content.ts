@@ -1,6 +1,7 @@
 import type { Genre } from '../genre';
 import { getSlotKeys, type SlotKey } from '../skeleton';
 import { isBlank } from '../text/blank-text';
+import { countCharacters } from '../text/count-characters';
 
 export interface SlotText {
   slotKey: SlotKey;
@@ -33,6 +34,10 @@ export function replaceSlotText(
 
 export function findEmptySlotKeys(content: PieceContent): SlotKey[] {
   return content.slots.filter((slot) => isBlank(slot.text)).map((slot) => slot.slotKey);
+}
+
+export function countSlotCharacters(slots: readonly SlotText[]): number {
+  return slots.reduce((total, slot) => total + countCharacters(slot.text), 0);
 }
 
 export function hasText(content: PieceContent): boolean {

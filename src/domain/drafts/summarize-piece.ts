@@ -1,9 +1,8 @@
 import type { SlotKey } from '../skeleton';
 import { isBlank } from '../text/blank-text';
-import { countCharacters } from '../text/count-characters';
 import { splitLines } from '../text/split-lines';
 import type { PieceSummary } from './piece';
-import type { PieceContent, SlotText } from './piece-content';
+import { countSlotCharacters, type PieceContent, type SlotText } from './piece-content';
 import { cleanTitle } from './piece-text';
 
 const MAX_DISPLAY_TITLE_LENGTH = 40;
@@ -24,7 +23,7 @@ export function summarizePiece(content: PieceContent, lastSlotKey: SlotKey | nul
     displayTitle:
       cleanTitle(content.title) || getFirstLine(filledSlots[0], MAX_DISPLAY_TITLE_LENGTH),
     excerpt: getFirstLine(excerptSlot, MAX_EXCERPT_LENGTH),
-    characterCount: content.slots.reduce((total, slot) => total + countCharacters(slot.text), 0),
+    characterCount: countSlotCharacters(content.slots),
     filledSlotCount: filledSlots.length,
   };
 }

@@ -1,34 +1,11 @@
 import { assemble, disassemble } from 'es-hangul';
 
-/** A substitution on a stem that is spelled out in jamo. */
-type JamoRule = readonly [pattern: RegExp, replacement: string];
-
-/** Stems that irregular verbs use before a vowel: 어렵 → 어려우, 듣 → 들으, 짓 → 지으. */
-const IRREGULAR_STEM_RULES: readonly JamoRule[] = [
-  [/(?<!ㅈㅏ|ㅇㅣ|ㅈㅓ|ㅈㅗ|ㅃㅗ|ㅆㅣ|ㅇㅓ|ㅈㅣ|ㄹ)ㅂ$/, 'ㅇㅜ'],
-  [/(?<=ㄷㅡ|ㄱㅓ|ㅁㅜ|ㅅㅣ|ㄲㅐㄷㅏ)ㄷ$/, 'ㄹㅇㅡ'],
-  [/(?<=ㅈㅣ|ㄴㅏ|ㅇㅣ|ㅂㅜ|ㄱㅡ|ㅈㅓ)ㅅ$/, 'ㅇㅡ'],
-  [/(?<=[ㄹㄸㅁㄱ][ㅏㅓ]|ㅑ)ㅎ$/, ''],
-];
-
-/** The 아/어 forms of a stem. Every rule that matches applies: 되 → 되어 and 돼. */
-const INFINITIVE_RULES: readonly JamoRule[] = [
-  [/ㅎㅏ$/, 'ㅎㅐ'],
-  [/ㅎㅏ$/, 'ㅎㅏㅇㅕ'],
-  [/(?:(?<!ㅎ)ㅏ|[ㅓㅐㅔㅕ])$/, '$&'],
-  [/(?:[ㅏㅑ][ㄱ-ㅎ]+|ㅗ[ㄱ-ㅎ]*)$/, '$&ㅇㅏ'],
-  [/(?:[ㅓㅕㅡ][ㄱ-ㅎ]+|[ㅐㅔㅜㅣ][ㄱ-ㅎ]*)$/, '$&ㅇㅓ'],
-  [/ㅗ$|(?<=ㄴ)ㅗㅎ$/, 'ㅗㅏ'],
-  [/ㅜ$/, 'ㅜㅓ'],
-  [/ㅗㅣ$/, 'ㅗㅐ'],
-  [/(?<=[ㄱ-ㅎ])ㅣ$/, 'ㅕ'],
-  [/(?<=[ㅏㅗ][ㄱ-ㅎ]+)ㅡ$/, 'ㅏ'],
-  [/(?<![ㅏㅗ][ㄱ-ㅎ]+)ㅡ$|(?<=ㅆ)ㅡ$/, 'ㅓ'],
-  [/(?<=[ㅏㅗ])ㄹㅡ$/, 'ㄹㄹㅏ'],
-  [/(?<=[ㅓㅜㅡㅣ])ㄹㅡ$/, 'ㄹㄹㅓ'],
-  [/(?<=[ㄷㄱ]ㅗ)ㅂ$/, 'ㅇㅗㅏ'],
-  [/(?<=[ㄹㄸㅁㄱ])[ㅏㅓ]ㅎ$/, 'ㅐ'],
-];
+import {
+  applyRules,
+  type JamoRule,
+  listInfinitives,
+  listStemVariants,
+} from '@/domain/text/stem-forms';
 
 /** Forms that only 이다, 아니다 and the honorific 시 have: 것이에요, 상태예요, 상태다, 오세요. */
 const COPULA_AND_HONORIFIC_RULES: readonly JamoRule[] = [
@@ -54,12 +31,6 @@ const ENDINGS_OF_ANY_STEM = '다답고지진질게기긴길겠는던더도자죠
 const ENDINGS_OF_VOWEL_STEM = '며면므려러니는네세시셨셔신실십';
 const ENDINGS_OF_CONSONANT_STEM = '습으은을음며면므려러';
 
-function applyRules(stemJamo: string, rules: readonly JamoRule[]): string[] {
-  return rules
-    .filter(([pattern]) => pattern.test(stemJamo))
-    .map(([pattern, replacement]) => stemJamo.replace(pattern, replacement));
-}
-
 function appendEndings(stemJamo: string, endings: Iterable<string>): string[] {
   return Array.from(endings, (ending) => stemJamo + disassemble(ending));
 }
@@ -76,14 +47,14 @@ function listEndings(stemJamo: string): Iterable<string> {
  */
 export function conjugateStem(stem: string): string[] {
   const stemJamo = disassemble(stem);
-  const stemVariants = [stemJamo, ...applyRules(stemJamo, IRREGULAR_STEM_RULES)];
-  const infinitives = stemVariants.flatMap((variant) => applyRules(variant, INFINITIVE_RULES));
   const prefixes = [
     ...appendEndings(stemJamo, ENDINGS_OF_ANY_STEM),
-    ...stemVariants.flatMap((variant) => appendEndings(variant, listEndings(variant))),
+    ...listStemVariants(stemJamo).flatMap((variant) =>
+      appendEndings(variant, listEndings(variant)),
+    ),
     ...applyRules(stemJamo, RIEUL_DELETION_RULES),
     ...applyRules(stemJamo, COPULA_AND_HONORIFIC_RULES),
-    ...infinitives.flatMap((infinitive) => [infinitive, `${infinitive}ㅆ`]),
+    ...listInfinitives(stemJamo).flatMap((infinitive) => [infinitive, `${infinitive}ㅆ`]),
   ];
   return [...new Set(prefixes)].map((prefix) => assemble([...prefix]));
 }

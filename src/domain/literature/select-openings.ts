@@ -1,14 +1,8 @@
 import type { Genre } from '../genre';
+import { interleaveTexts } from './interleave-texts';
 import type { LiteraryTextMetadata } from './literary-text';
 
 const OPENINGS_PER_PAGE = 4;
-
-/** Orders `texts` by their rank among their author's texts, so that neighbours differ in author. */
-function interleaveAuthors(texts: readonly LiteraryTextMetadata[]): LiteraryTextMetadata[] {
-  const getRank = (text: LiteraryTextMetadata): number =>
-    texts.filter(({ authorLabel }) => authorLabel === text.authorLabel).indexOf(text);
-  return [...texts].sort((left, right) => getRank(left) - getRank(right));
-}
 
 /** Returns one page of the texts of `genre`. Pages wrap around, so every page is full. */
 export function selectOpenings(
@@ -16,7 +10,7 @@ export function selectOpenings(
   genre: Genre,
   pageIndex: number,
 ): { texts: LiteraryTextMetadata[]; hasOthers: boolean } {
-  const genreTexts = interleaveAuthors(allTexts.filter((text) => text.genre === genre));
+  const genreTexts = interleaveTexts(allTexts.filter((text) => text.genre === genre));
   const startIndex = (pageIndex * OPENINGS_PER_PAGE) % genreTexts.length;
   return {
     texts: [...genreTexts.slice(startIndex), ...genreTexts.slice(0, startIndex)].slice(

@@ -1,23 +1,16 @@
-import { combineCharacter, disassembleCompleteCharacter } from 'es-hangul';
+import { assemble, combineCharacter, disassemble, disassembleCompleteCharacter } from 'es-hangul';
 
-/** The -아/어 forms that the regular rules do not give, by the end of the stem. */
-const IRREGULAR_INFINITIVES = Object.entries({
-  하: '해',
+import { listInfinitives } from '@/domain/text/stem-forms';
+
+/** The written 아/어 forms that are not the last of `listInfinitives`, by the end of the stem. */
+const INFINITIVE_EXCEPTIONS = Object.entries({
   되: '되어',
   두: '두어',
+  놓: '놓아',
+  걷: '걷어',
   따르: '따라',
-  다르: '달라',
   이르: '이르러',
-  쉽: '쉬워',
 });
-
-const CONTRACTED_VOWELS: Partial<Record<string, string>> = {
-  ㅣ: 'ㅕ',
-  ㅗ: 'ㅗㅏ',
-  ㅜ: 'ㅜㅓ',
-  ㅡ: 'ㅓ',
-};
-
 const PAST_FORM = /^(?:하였|되었|[했됐졌켰웠])/;
 const INFINITIVE_FORM = /^(?:하여|되어|[해돼져켜워])/;
 const PRESENT_DECLARATIVE_ENDING = /^[다단답대]/;
@@ -42,14 +35,14 @@ function setFinalConsonant(text: string, jongseong: string): string {
 }
 
 function getInfinitive(stem: string): string {
-  for (const [stemEnd, infinitive] of IRREGULAR_INFINITIVES) {
+  for (const [stemEnd, infinitive] of INFINITIVE_EXCEPTIONS) {
     if (stem.endsWith(stemEnd)) return stem.slice(0, -stemEnd.length) + infinitive;
   }
-  const { choseong, jungseong, jongseong } = splitLastSyllable(stem);
-  if (jongseong !== '') return stem + (jungseong === 'ㅏ' || jungseong === 'ㅗ' ? '아' : '어');
-  // A compound vowel, such as ㅟ in 쉬다, comes as two jamo and does not contract.
-  if (jungseong.length > 1) return `${stem}어`;
-  return stem.slice(0, -1) + combineCharacter(choseong, CONTRACTED_VOWELS[jungseong] ?? jungseong);
+  // Conjugation changes at most the last two syllables: 다르 → 달라.
+  return stem.replace(/[가-힣]{1,2}$/, (stemEnd) => {
+    const stemJamo = disassemble(stemEnd);
+    return assemble([...(listInfinitives(stemJamo).at(-1) ?? stemJamo)]);
+  });
 }
 
 /** Returns the form of `stem` that ends in a vowel: 받 → 받으, 열 → 여, 쉽 → 쉬우. */
@@ -74,8 +67,8 @@ function attachMergedEnding(stem: string, jongseong: string, rest: string): stri
  * Conjugates `stem` with the tense, politeness and ending of `modelForm`.
  *
  * `modelForm` is a form of a verb in 하다, 되다, 지다, 키다 or 우다, from the last syllable of its
- * stem on: `conjugateVerb('받', '하였습니다')` is 받았습니다. `stem` is regular, ends in ㄹ, or is
- * in `IRREGULAR_INFINITIVES`.
+ * stem on: `conjugateVerb('받', '하였습니다')` is 받았습니다. `stem` is regular, or ends in ㄹ,
+ * 르 or 쉽.
  */
 export function conjugateVerb(stem: string, modelForm: string): string {
   if (PAST_FORM.test(modelForm)) {

@@ -2,7 +2,6 @@ import type { DateTime } from 'luxon';
 
 import type { BackupPiece } from '@/domain/backup/backup-format';
 import { hasText, isSameContent, type PieceContent } from '@/domain/drafts/piece-content';
-import { summarizePiece } from '@/domain/drafts/summarize-piece';
 import { toTimestamp } from '@/domain/time';
 import { hasBackupRevision } from '@/storage/backup-repository';
 import type { Connection } from '@/storage/database';
@@ -23,12 +22,10 @@ async function keepOlderContent(
   now: DateTime<true>,
 ): Promise<void> {
   if (!hasText(content) || (await hasBackupRevision(connection, pieceId, content))) return;
-  const { characterCount } = summarizePiece(content, null);
   await insertRevision(connection, {
     pieceId,
     reason: 'backup-restore',
     content,
-    characterCount,
     createdAt: toTimestamp(now),
   });
 }

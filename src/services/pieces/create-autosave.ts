@@ -1,3 +1,5 @@
+import { createTaskQueue } from '@/domain/create-task-queue';
+
 const DEBOUNCE_MS = 1000;
 /** Below 5 s by a margin for the write itself, so that a termination loses at most 5 s of typing. */
 const MAX_WAIT_MS = 4500;
@@ -23,7 +25,7 @@ export function createAutosave(
   let hasFailed = false;
   let debounceTimer: ReturnType<typeof setTimeout> | undefined;
   let maxWaitTimer: ReturnType<typeof setTimeout> | undefined;
-  let queueTail: Promise<unknown> = Promise.resolve();
+  const enqueueTask = createTaskQueue();
 
   function clearTimers(): void {
     clearTimeout(debounceTimer);
@@ -50,10 +52,7 @@ export function createAutosave(
   }
 
   function flush(): Promise<void> {
-    const result = queueTail.then(saveIfDirty);
-    // This handles the rejection, so a caller that relies on the status may ignore `result`.
-    queueTail = result.catch(() => undefined);
-    return result;
+    return enqueueTask(saveIfDirty);
   }
 
   return {

@@ -1,9 +1,9 @@
 import type { DateTime } from 'luxon';
 
 import { isSameContent } from '@/domain/drafts/piece-content';
-import { summarizePiece } from '@/domain/drafts/summarize-piece';
 import type { Revision } from '@/domain/revisions/revision';
 import { selectExpiredRevisions } from '@/domain/revisions/select-expired-revisions';
+import { isBlank } from '@/domain/text/blank-text';
 import { toTimestamp } from '@/domain/time';
 import type { Connection } from '@/storage/database';
 import {
@@ -26,14 +26,13 @@ export async function recordRevision(
   revision: NewRevision,
   now: DateTime<true>,
 ): Promise<void> {
-  const { characterCount, filledSlotCount } = summarizePiece(revision.content, null);
-  if (filledSlotCount === 0) return;
+  if (revision.content.slots.every((slot) => isBlank(slot.text))) return;
 
   const summaries = await listRevisions(connection, revision.pieceId);
   const latestRevision = summaries[0] && (await findRevision(connection, summaries[0].id));
   if (latestRevision && isRedundant(revision, latestRevision)) return;
 
-  await insertRevision(connection, { ...revision, characterCount, createdAt: toTimestamp(now) });
+  await insertRevision(connection, { ...revision, createdAt: toTimestamp(now) });
   const expiredIds = selectExpiredRevisions(summaries, now).map(({ id }) => id);
   await deleteRevisions(connection, expiredIds);
 }

@@ -27,7 +27,6 @@ function storeRestoredContent(
       pieceId,
       reason: 'revision-restore',
       content: previousContent,
-      characterCount: piece.characterCount,
       createdAt: updatedAt,
     });
     const { lastSlotKey } = piece;

@@ -2,7 +2,8 @@ import { fillSkeleton } from '@/domain/drafts/piece-content';
 import { joinSlotTexts } from '@/domain/drafts/piece-text';
 import type { WorkText } from '@/domain/works/work-text';
 import type { Connection } from '@/storage/database';
-import { findActiveWork, getWorkSlotTexts, listWorkContents } from '@/storage/work-repository';
+import { getSlotsByPieceId } from '@/storage/slot-text-repository';
+import { findActiveWork, listWorkContents } from '@/storage/work-repository';
 
 export async function loadWorkText(
   connection: Connection,
@@ -10,7 +11,7 @@ export async function loadWorkText(
 ): Promise<WorkText | null> {
   const work = await findActiveWork(connection, workId);
   if (!work) return null;
-  const slotsByPieceId = await getWorkSlotTexts(connection, workId);
+  const slotsByPieceId = await getSlotsByPieceId(connection, workId);
   const chapters = (await listWorkContents(connection, workId))
     .filter((piece) => piece.status === 'finished')
     .map(({ id, displayTitle }) => ({
