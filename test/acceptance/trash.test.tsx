@@ -5,6 +5,7 @@ import { trashPiece, trashWork } from '@/services/trash/move-to-trash';
 import { createCompleteDraft, createWork } from '../support/library-fixtures';
 import { pressButton, renderApp } from '../support/render-app';
 import { createTestServices } from '../support/test-services';
+import { createStoryLibrary } from '../support/work-fixtures';
 
 async function openTrash() {
   const services = await createTestServices();
@@ -17,8 +18,34 @@ async function openTrash() {
 test('shows how many days each item has left', async () => {
   await openTrash();
 
-  expect(screen.getByText(/^Free .* 30 days left$/)).toBeOnTheScreen();
-  expect(screen.getByText(/^Work · Story .* 20 days left$/)).toBeOnTheScreen();
+  const labels = screen.getAllByText(/days left$/).map((label) => label.props.children);
+  expect(labels).toEqual(['30 days left', '20 days left']);
+});
+
+test('names the work of a deleted piece', async () => {
+  const { services, pieceIds } = await createStoryLibrary();
+  await trashPiece(services, pieceIds[0]);
+
+  await renderApp(services, '/trash');
+
+  expect(screen.getByText('Story · 55 characters · 밤의 정류장')).toBeOnTheScreen();
+});
+
+test('says when the pieces of a deleted work were kept', async () => {
+  const { services, workId } = await createStoryLibrary();
+  await trashWork(services, workId, 'return-to-drafts');
+
+  await renderApp(services, '/trash');
+
+  expect(screen.getByText('Work · Story · Its pieces were kept as drafts')).toBeOnTheScreen();
+});
+
+test('states how much text a deletion erases', async () => {
+  await openTrash();
+
+  await pressButton('Delete all');
+
+  expect(screen.getByText(/^This erases 2 pieces \(60 characters\)/)).toBeOnTheScreen();
 });
 
 test('restores a draft to Write home', async () => {
@@ -42,7 +69,7 @@ test('deletes one item after confirmation', async () => {
 
 test('empties the trash after confirmation', async () => {
   await openTrash();
-  await pressButton('Empty');
+  await pressButton('Delete all');
 
   await pressButton('Delete');
 

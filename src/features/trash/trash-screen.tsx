@@ -1,14 +1,11 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { TrashItem } from '@/domain/trash';
+import { countRemainingDays, type TrashItem } from '@/domain/trash';
 import { useServices } from '@/providers/services-context';
-import { useAction } from '@/providers/use-action';
 import { useDatabaseQuery } from '@/providers/use-database-query';
-import { purgeTrashItems } from '@/services/trash/purge-trash';
 import { listTrashItems } from '@/storage/trash-repository';
 import { Button } from '@/ui/button';
-import { Dialog } from '@/ui/dialog';
 import { EmptyState } from '@/ui/empty-state';
 import { QueryContent } from '@/ui/query-content';
 import { Screen } from '@/ui/screen';
@@ -16,17 +13,13 @@ import { StackHeader } from '@/ui/stack-header';
 import { Text } from '@/ui/text';
 import { VirtualList } from '@/ui/virtual-list';
 
+import { PurgeDialog } from './purge-dialog';
 import { TrashListItem } from './trash-list-item';
 
 export function TrashScreen(): ReactNode {
   const { t } = useTranslation();
-  const services = useServices();
   const trashQuery = useDatabaseQuery(['trash'], listTrashItems);
   const [itemsToPurge, setItemsToPurge] = useState<readonly TrashItem[]>([]);
-  const purgeAction = useAction(async () => {
-    await purgeTrashItems(services, itemsToPurge);
-    setItemsToPurge([]);
-  });
   const allItems = trashQuery.data ?? [];
 
   return (
@@ -44,14 +37,7 @@ export function TrashScreen(): ReactNode {
         {(items) => <TrashList items={items} onDelete={(item) => setItemsToPurge([item])} />}
       </QueryContent>
       {itemsToPurge.length > 0 && (
-        <Dialog
-          title={t('trash.confirm.title', { count: itemsToPurge.length })}
-          message={t('trash.confirm.message')}
-          confirmLabel={t('common.delete')}
-          isBusy={purgeAction.isPending}
-          onConfirm={purgeAction.run}
-          onClose={() => setItemsToPurge([])}
-        />
+        <PurgeDialog items={itemsToPurge} onClose={() => setItemsToPurge([])} />
       )}
     </Screen>
   );
@@ -65,6 +51,8 @@ function TrashList({
   onDelete: (item: TrashItem) => void;
 }): ReactNode {
   const { t } = useTranslation();
+  const { clock } = useServices();
+  const [now] = useState(() => clock.getNow());
   if (items.length === 0) {
     return (
       <EmptyState
@@ -78,13 +66,19 @@ function TrashList({
     <VirtualList
       data={items}
       keyExtractor={(item) => item.id}
-      estimatedItemSize={128}
+      estimatedItemSize={170}
       ListHeaderComponent={
         <Text variant="caption" color="textSecondary">
           {t('trash.retention')}
         </Text>
       }
-      renderItem={({ item }) => <TrashListItem item={item} onDelete={() => onDelete(item)} />}
+      renderItem={({ item }) => (
+        <TrashListItem
+          item={item}
+          remainingDays={countRemainingDays(item.deletedAt, now)}
+          onDelete={() => onDelete(item)}
+        />
+      )}
     />
   );
 }
