@@ -20,6 +20,9 @@ test('captures the empty shelf and a first finish', async ({ page, preview, t })
 test('captures the shelf, a work and its sheets', async ({ page, preview, t }) => {
   await preview.open('/works?sample=usual');
   await preview.captureScreen('works-shelf');
+  await preview.pressButton(t('works.shelfMenu'));
+  await preview.captureScreen('works-menu');
+  await preview.pressButton(t('common.closeSheet'));
   await preview.pressButton(/^밤의 정류장,/);
   await preview.captureScreen('work-detail');
   await preview.pressButton(t('common.more'));
@@ -57,6 +60,10 @@ test('captures reading and moving a piece', async ({ page, preview, t }) => {
   await preview.pressButton(t('common.back'));
   await preview.pressButton(t('works.piece.menu', { title: '우산 두 개' }));
   await preview.captureScreen('work-piece-menu');
+  await preview.pressButton(t('works.reorder.title'));
+  await preview.captureScreen('work-reorder');
+  await preview.pressButton(t('common.closeSheet'));
+  await preview.pressButton(t('works.piece.menu', { title: '우산 두 개' }));
   await preview.pressButton(t('works.move.title'));
   await preview.captureScreen('work-move-piece');
 });

@@ -76,16 +76,36 @@ test('returns to the stored order and says so when the write fails', async () =>
 test('moves a piece with a screen reader action', async () => {
   await openWork(['가', '나', '다']);
 
-  fireEvent(getRows()[0], 'accessibilityAction', { nativeEvent: { actionName: 'Move down' } });
+  fireEvent(getRows()[0], 'accessibilityAction', { nativeEvent: { actionName: 'down' } });
   await advanceTime();
 
   expect(getRowTitles()).toEqual(['나', '가', '다']);
 });
 
-test('offers only Move down in the menu of the first piece', async () => {
-  await openWork(['가', '나']);
+test.each([
+  [['Move to top'], ['다', '가', '나', '라', '마']],
+  [['Move to bottom'], ['가', '나', '라', '마', '다']],
+  [['Move down'], ['가', '나', '라', '다', '마']],
+  [
+    ['Move up', 'Move up'],
+    ['다', '가', '나', '라', '마'],
+  ],
+])('applies %j in the reorder sheet', async (buttonNames, expectedTitles) => {
+  await openWork(['가', '나', '다', '라', '마']);
+  await pressButton('Reorder 다');
 
+  for (const buttonName of buttonNames) await pressButton(buttonName);
+  await pressButton('Close sheet');
+
+  expect(getRowTitles()).toEqual(expectedTitles);
+});
+
+test('disables the upward moves of the first piece', async () => {
+  await openWork(['가', '나']);
   await pressButton('Options for 가');
 
-  expect(screen.getByRole('button', { name: /^Move (up|down)$/ })).toHaveTextContent('Move down');
+  await pressButton('Change order');
+
+  expect(screen.getByRole('button', { name: 'Move to top' })).toBeDisabled();
+  expect(screen.getByRole('button', { name: 'Move up' })).toBeDisabled();
 });

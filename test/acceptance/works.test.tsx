@@ -1,7 +1,8 @@
 import { screen } from 'expo-router/testing-library';
 
+import { SLOW_COMMIT_MS } from '../fakes/fake-disk';
 import { createWork } from '../support/library-fixtures';
-import { pressButton, pressByRole, renderApp, typeText } from '../support/render-app';
+import { advanceTime, pressButton, pressByRole, renderApp, typeText } from '../support/render-app';
 import { createTestServices } from '../support/test-services';
 import { createStoryLibrary } from '../support/work-fixtures';
 
@@ -49,6 +50,18 @@ describe('the shelf', () => {
     expect(screen.getByText('1 work · 2 finished pieces')).toBeOnTheScreen();
     expect(screen.getByText('Story · 2 pieces · 105 characters')).toBeOnTheScreen();
   });
+
+  test.each([
+    ['Backup and restore', '/backup'],
+    ['Trash', '/trash'],
+  ])('opens %s from its menu', async (label, expectedPathname) => {
+    await renderApp(await createTestServices(), '/works');
+    await pressButton('Backup and Trash');
+
+    await pressButton(label);
+
+    expect(screen).toHavePathname(expectedPathname);
+  });
 });
 
 describe('Continue', () => {
@@ -61,6 +74,17 @@ describe('Continue', () => {
 
     expect(screen.getByRole('button', { name: '3. 불이 켜졌다., Draft, 1/5' })).toBeOnTheScreen();
     expect(screen.getByText('Story · 2 pieces')).toBeOnTheScreen();
+  });
+
+  test('adds a draft that Export says it leaves out', async () => {
+    await openWork();
+    await pressButton('Continue');
+    typeText('Setup', '불이 켜졌다.');
+    await pressButton('Back');
+
+    await pressButton('Export');
+
+    expect(screen.getByText('1 draft is left out until you finish it.')).toBeOnTheScreen();
   });
 
   test('adds nothing when the writer types nothing', async () => {
@@ -117,6 +141,27 @@ describe('Delete work', () => {
       expect(screen.getByText('1 work · 2 finished pieces')).toBeOnTheScreen();
     },
   );
+
+  test('stays on the shelf when the writer goes back during a delayed write', async () => {
+    const services = await openWork();
+    services.disk.state = 'slow';
+    await deleteWork(/^Delete pieces too/);
+    await pressButton('Back');
+
+    await advanceTime(SLOW_COMMIT_MS);
+
+    expect(screen).toHavePathname('/works');
+  });
+
+  test('opens the work again after Undo', async () => {
+    await openWork();
+    await deleteWork(/^Delete pieces too/);
+    await pressButton('Undo');
+
+    await pressButton(/^밤의 정류장,/);
+
+    expect(screen.getByRole('button', { name: /^1\. 분실물/ })).toBeOnTheScreen();
+  });
 });
 
 describe('reading', () => {
@@ -198,6 +243,17 @@ describe('a piece', () => {
     await pressButton('Undo');
 
     expect(screen.getByRole('button', { name: /^1\. 분실물/ })).toBeOnTheScreen();
+  });
+
+  test('closes its reader when it is deleted in the Editor', async () => {
+    await openWork();
+    await pressButton(/^1\. 분실물/);
+    await pressButton('Edit');
+    await pressButton('More');
+
+    await pressButton(/^Delete/);
+
+    expect(screen.getByRole('button', { name: /^1\. 막차/ })).toBeOnTheScreen();
   });
 
   test('is deleted with its work when it is the last one', async () => {

@@ -9,9 +9,9 @@ import { createSnippet } from '@/domain/search/create-snippet';
 import { getWorkRoute } from '@/providers/routes';
 import { useLanguage } from '@/providers/use-language';
 import type { PieceHit, WorkHit } from '@/storage/search-repository';
+import { BookCover } from '@/ui/book-cover';
 import { Icon } from '@/ui/icon';
 import { Text } from '@/ui/text';
-import { COVER_COLORS } from '@/ui/theme';
 import { createThemedStyles } from '@/ui/theme-context';
 import { Touchable } from '@/ui/touchable';
 
@@ -25,9 +25,7 @@ export function WorkHitRow({ work, searchTerm }: { work: WorkHit; searchTerm: st
       onPress={() => router.navigate(getWorkRoute(work.id))}
       style={[styles.item, styles.row]}
     >
-      <View style={[styles.cover, { backgroundColor: COVER_COLORS[work.genre] }]}>
-        <View style={styles.coverLabel} />
-      </View>
+      <BookCover genre={work.genre} width={38} />
       <View style={styles.fill}>
         <HighlightedText
           variant="heading"
@@ -67,8 +65,8 @@ export function PieceHitRow({ piece, searchTerm, onPress }: PieceHitRowProps): R
           style={styles.fill}
         />
         {piece.status === 'draft' && (
-          <Text variant="caption" color="textSecondary">
-            {t('search.draft')}
+          <Text variant="captionStrong" color="accent">
+            {t('works.draftBadge')}
           </Text>
         )}
       </View>
@@ -91,13 +89,4 @@ const useStyles = createThemedStyles(({ colors }) => ({
   item: { gap: 4, paddingVertical: 15, borderBottomWidth: 1, borderColor: colors.border },
   row: { flexDirection: 'row', alignItems: 'center', gap: 14 },
   fill: { flex: 1 },
-  cover: {
-    width: 36,
-    height: 48,
-    padding: 5,
-    borderRadius: 2,
-    borderTopLeftRadius: 6,
-    borderBottomLeftRadius: 6,
-  },
-  coverLabel: { width: 8, height: 26, backgroundColor: COVER_COLORS.label },
 }));

@@ -11,3 +11,7 @@ export function getChapterRoute(workId: string, pieceId: string): Href {
 export function getMovePieceRoute(workId: string, pieceId: string): Href {
   return { pathname: '/work/[workId]/move/[pieceId]', params: { workId, pieceId } };
 }
+
+export function getImportRoute(workId: string): Href {
+  return { pathname: '/import', params: { workId } };
+}

@@ -7,7 +7,6 @@ export const searchCatalog = defineCatalog({
     workCount_other: '{{count, number}} works',
     pieceCount_one: '{{count, number}} piece',
     pieceCount_other: '{{count, number}} pieces',
-    draft: 'Draft',
     openFailed: 'The piece could not be opened',
     noQuery: {
       gridText: 'Find',
@@ -24,7 +23,6 @@ export const searchCatalog = defineCatalog({
     label: '내 글에서 찾기',
     workCount_other: '작품 {{count, number}}',
     pieceCount_other: '글 {{count, number}}편',
-    draft: '쓰는 중',
     openFailed: '글을 열지 못했어요',
     noQuery: {
       gridText: '그 문장',

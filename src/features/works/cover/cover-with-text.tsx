@@ -1,11 +1,11 @@
 import type { ComponentProps, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { BookCover } from './book-cover';
+import { WorkCover } from './work-cover';
 
 const MIN_TEXT_WIDTH = 120;
 
-interface CoverWithTextProps extends ComponentProps<typeof BookCover> {
+interface CoverWithTextProps extends ComponentProps<typeof WorkCover> {
   children: ReactNode;
 }
 
@@ -14,7 +14,7 @@ export function CoverWithText({ children, ...coverProps }: CoverWithTextProps): 
   const { fontScale } = useWindowDimensions();
   return (
     <View style={styles.row}>
-      <BookCover {...coverProps} />
+      <WorkCover {...coverProps} />
       <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>{children}</View>
     </View>
   );

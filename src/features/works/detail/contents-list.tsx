@@ -1,6 +1,4 @@
 import { router } from 'expo-router';
-import ArrowDown from 'lucide-react-native/icons/arrow-down';
-import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
@@ -11,13 +9,13 @@ import { getEditorRoute } from '@/providers/routes';
 import { useDateFormat } from '@/providers/use-date-format';
 import type { WorkDetail } from '@/services/works/load-work-detail';
 import type { ContentsEntry } from '@/storage/work-repository';
-import type { MenuItem } from '@/ui/menu-sheet';
 import { useContentPadding } from '@/ui/use-content-padding';
 
 import { getChapterRoute } from '../work-routes';
 import { ContentsHeading } from './contents-heading';
 import { ContentsRow } from './contents-row';
 import { PieceMenu } from './piece-menu';
+import { ReorderSheet } from './reorder-sheet';
 import { WorkHeader } from './work-header';
 
 /** Replaces the default fade and scale; a dragged row has a shadow instead. */
@@ -35,27 +33,16 @@ export function ContentsList({ work, onOrderChange }: ContentsListProps): ReactN
   // Activates on vertical movement only, which leaves the horizontal back swipe to the navigator.
   const [panGesture] = useState(() => Gesture.Pan().activeOffsetY([-8, 8]));
   const [menuPieceId, setMenuPieceId] = useState<string | null>(null);
+  const [reorderPieceId, setReorderPieceId] = useState<string | null>(null);
   const menuPiece = work.pieces.find(({ id }) => id === menuPieceId);
+  const reorderIndex = work.pieces.findIndex(({ id }) => id === reorderPieceId);
   const pieceIds = work.pieces.map(({ id }) => id);
 
   function movePiece(fromIndex: number, toIndex: number): void {
     onOrderChange(reorderItems(pieceIds, fromIndex, toIndex));
     AccessibilityInfo.announceForAccessibility(
-      t('works.piece.moved', { position: toIndex + 1, pieceCount: pieceIds.length }),
+      t('works.reorder.moved', { position: toIndex + 1, pieceCount: pieceIds.length }),
     );
-  }
-
-  function getMoveItems(index: number): MenuItem[] {
-    return [
-      { icon: ArrowUp, label: t('works.piece.moveUp'), toIndex: index - 1 },
-      { icon: ArrowDown, label: t('works.piece.moveDown'), toIndex: index + 1 },
-    ]
-      .filter(({ toIndex }) => toIndex >= 0 && toIndex < pieceIds.length)
-      .map(({ icon, label, toIndex }) => ({
-        icon,
-        label,
-        onSelect: () => movePiece(index, toIndex),
-      }));
   }
 
   function openPiece({ id, status }: ContentsEntry): void {
@@ -82,10 +69,12 @@ export function ContentsList({ work, onOrderChange }: ContentsListProps): ReactN
           <ContentsRow
             piece={item}
             index={index}
+            pieceCount={pieceIds.length}
             dateFormat={dateFormat}
-            moveItems={getMoveItems(index)}
+            onMove={(toIndex) => movePiece(index, toIndex)}
             onOpen={() => openPiece(item)}
             onOpenMenu={() => setMenuPieceId(item.id)}
+            onOpenReorder={() => setReorderPieceId(item.id)}
           />
         )}
       />
@@ -93,8 +82,16 @@ export function ContentsList({ work, onOrderChange }: ContentsListProps): ReactN
         <PieceMenu
           work={work}
           piece={menuPiece}
-          moveItems={getMoveItems(pieceIds.indexOf(menuPiece.id))}
+          onOpenReorder={() => setReorderPieceId(menuPiece.id)}
           onClose={() => setMenuPieceId(null)}
+        />
+      )}
+      {reorderIndex >= 0 && (
+        <ReorderSheet
+          pieces={work.pieces}
+          index={reorderIndex}
+          onMove={(toIndex) => movePiece(reorderIndex, toIndex)}
+          onClose={() => setReorderPieceId(null)}
         />
       )}
     </>

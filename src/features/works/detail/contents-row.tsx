@@ -11,45 +11,50 @@ import type { DateFormat } from '@/providers/use-date-format';
 import type { ContentsEntry } from '@/storage/work-repository';
 import { Divider } from '@/ui/divider';
 import { IconButton } from '@/ui/icon-button';
-import type { MenuItem } from '@/ui/menu-sheet';
 import { Text } from '@/ui/text';
 import { SCREEN_MARGIN, SHADOWS } from '@/ui/theme';
 import { createThemedStyles } from '@/ui/theme-context';
 import { Touchable } from '@/ui/touchable';
 
-import { joinCaptionParts } from '../format-totals';
+import { useCaptionFormat } from '../use-caption-format';
+import { listPieceMoves } from './list-piece-moves';
 
 const HANDLE_DRAG_DELAY_MS = 100;
 
 interface ContentsRowProps {
   piece: ContentsEntry;
   index: number;
+  pieceCount: number;
   dateFormat: DateFormat;
-  /** Offered to screen readers instead of dragging. Empty when the row cannot move. */
-  moveItems: MenuItem[];
+  onMove: (toIndex: number) => void;
   onOpen: () => void;
   onOpenMenu: () => void;
+  onOpenReorder: () => void;
 }
 
 export function ContentsRow({
   piece,
   index,
+  pieceCount,
   dateFormat,
-  moveItems,
+  onMove,
   onOpen,
   onOpenMenu,
+  onOpenReorder,
 }: ContentsRowProps): ReactNode {
   const { t } = useTranslation();
+  const { joinParts } = useCaptionFormat();
   const { haptics } = useServices();
   const styles = useStyles();
   const dragRow = useReorderableDrag();
   const isDragged = useIsActive();
-  const canMove = moveItems.length > 0;
+  const moves = listPieceMoves(index, pieceCount).filter(({ toIndex }) => toIndex !== index);
+  const canMove = moves.length > 0;
   const title = piece.displayTitle || t('common.untitled');
   const badge = piece.status === 'draft' ? t('works.draftBadge') : null;
   const details =
     piece.status === 'finished' && piece.finishedAt !== null
-      ? joinCaptionParts([
+      ? joinParts([
           t('common.characterCount', { count: piece.characterCount }),
           dateFormat.formatDate(piece.finishedAt),
         ])
@@ -60,15 +65,21 @@ export function ContentsRow({
     dragRow();
   }
 
+  function applyMove(moveName: string): void {
+    const move = moves.find(({ name }) => name === moveName);
+    if (move) onMove(move.toIndex);
+  }
+
   return (
     <View style={[styles.cell, isDragged && styles.draggedCell]}>
       <View style={styles.row}>
         <Touchable
           aria-label={[`${index + 1}. ${title}`, badge, details].filter(Boolean).join(', ')}
-          accessibilityActions={moveItems.map(({ label }) => ({ name: label, label }))}
-          onAccessibilityAction={({ nativeEvent }) =>
-            moveItems.find(({ label }) => label === nativeEvent.actionName)?.onSelect()
-          }
+          accessibilityActions={moves.map(({ name }) => ({
+            name,
+            label: t(`works.reorder.action.${name}`),
+          }))}
+          onAccessibilityAction={({ nativeEvent }) => applyMove(nativeEvent.actionName)}
           onLongPress={canMove ? startDrag : onOpenMenu}
           onPress={onOpen}
           style={styles.content}
@@ -106,7 +117,7 @@ export function ContentsRow({
             color="textSecondary"
             delayLongPress={HANDLE_DRAG_DELAY_MS}
             onLongPress={startDrag}
-            onPress={onOpenMenu}
+            onPress={onOpenReorder}
           />
         )}
       </View>

@@ -8,7 +8,6 @@ import { useAction } from '@/providers/use-action';
 import { trashWork, type WorkDeletionMode } from '@/services/trash/move-to-trash';
 import { restoreWork } from '@/services/trash/restore-from-trash';
 import { MenuSheet } from '@/ui/menu-sheet';
-import { navigateBack } from '@/ui/navigate-back';
 import { useShowToast } from '@/ui/toast';
 
 interface DeleteWorkSheetProps {
@@ -23,7 +22,6 @@ export function DeleteWorkSheet({ workId, onClose }: DeleteWorkSheetProps): Reac
   const undoAction = useAction(() => restoreWork(services, workId));
   const deleteAction = useAction(async (mode: WorkDeletionMode) => {
     await trashWork(services, workId, mode);
-    navigateBack();
     showToast({
       message: t(mode === 'delete-pieces' ? 'common.piece.trashed' : 'works.delete.piecesKept'),
       action: { label: t('common.undo'), onPress: () => undoAction.run() },

@@ -6,10 +6,10 @@ import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
 
 import type { ExportFormat } from '@/domain/works/format-work';
-import type { WorkSummary } from '@/domain/works/work';
 import { useServices } from '@/providers/services-context';
 import { useAction } from '@/providers/use-action';
 import { exportWork } from '@/services/works/export-work';
+import type { WorkDetail } from '@/services/works/load-work-detail';
 import { Button } from '@/ui/button';
 import { MenuSheet } from '@/ui/menu-sheet';
 
@@ -19,7 +19,7 @@ const FORMAT_OPTIONS = [
 ] as const;
 
 interface ExportButtonProps {
-  work: WorkSummary;
+  work: WorkDetail;
   style: StyleProp<ViewStyle>;
 }
 
@@ -30,6 +30,7 @@ export function ExportButton({ work, style }: ExportButtonProps): ReactNode {
   const exportAction = useAction((format: ExportFormat) => exportWork(services, work.id, format), {
     errorMessage: t('works.export.failed'),
   });
+  const draftCount = work.pieces.length - work.finishedPieceCount;
 
   return (
     <>
@@ -45,6 +46,9 @@ export function ExportButton({ work, style }: ExportButtonProps): ReactNode {
       {isSheetOpen && (
         <MenuSheet
           title={t('works.export.question')}
+          message={
+            draftCount > 0 ? t('works.export.draftsOmitted', { count: draftCount }) : undefined
+          }
           onClose={() => setIsSheetOpen(false)}
           items={FORMAT_OPTIONS.map(({ format, icon }) => ({
             icon,

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import Copy from 'lucide-react-native/icons/copy';
 import LibraryBig from 'lucide-react-native/icons/library-big';
 import PenLine from 'lucide-react-native/icons/pen-line';
@@ -15,24 +16,22 @@ import { useTrashPiece } from '@/providers/use-trash-piece';
 import { loadPieceText } from '@/services/works/load-piece-text';
 import type { WorkDetail } from '@/services/works/load-work-detail';
 import type { ContentsEntry } from '@/storage/work-repository';
-import { type MenuItem, MenuSheet } from '@/ui/menu-sheet';
-import { navigateBack } from '@/ui/navigate-back';
+import { MenuSheet } from '@/ui/menu-sheet';
 
 import { getMovePieceRoute } from '../work-routes';
 
 interface PieceMenuProps {
   work: WorkDetail;
   piece: ContentsEntry;
-  moveItems: MenuItem[];
+  onOpenReorder: () => void;
   onClose: () => void;
 }
 
-export function PieceMenu({ work, piece, moveItems, onClose }: PieceMenuProps): ReactNode {
+export function PieceMenu({ work, piece, onOpenReorder, onClose }: PieceMenuProps): ReactNode {
   const { t } = useTranslation();
   const { database } = useServices();
   const { copyText, shareText } = useTextActions();
-  // A work is deleted with its last piece.
-  const trashPiece = useTrashPiece(work.pieces.length === 1 ? navigateBack : undefined);
+  const trashPiece = useTrashPiece();
   const textAction = useAction(
     async (deliverText: (text: string) => void) =>
       deliverText(await database.read((connection) => loadPieceText(connection, piece.id))),
@@ -50,7 +49,11 @@ export function PieceMenu({ work, piece, moveItems, onClose }: PieceMenuProps): 
           label: t('works.piece.edit'),
           onSelect: () => router.navigate(getEditorRoute(piece.id)),
         },
-        ...moveItems,
+        work.pieces.length > 1 && {
+          icon: ArrowUpDown,
+          label: t('works.reorder.title'),
+          onSelect: onOpenReorder,
+        },
         work.genre !== 'poem' && {
           icon: LibraryBig,
           label: t('works.move.title'),

@@ -8,6 +8,8 @@ import { loadWorkDetail, type WorkDetail } from '@/services/works/load-work-deta
 import { reorderPieces } from '@/services/works/reorder-pieces';
 import type { QueryState } from '@/ui/query-content';
 
+import { useBackOnDeletion } from '../use-back-on-deletion';
+
 interface WorkDetailState {
   workQuery: QueryState<WorkDetail>;
   /** Shows the order at once. The stored order replaces it when the latest write settles. */
@@ -17,8 +19,8 @@ interface WorkDetailState {
 export function useWorkDetail(workId: string): WorkDetailState {
   const services = useServices();
   const [pendingIds, setPendingIds] = useState<string[]>([]);
-  const { data, isError, refetch } = useDatabaseQuery(['work-detail', workId], (connection) =>
-    loadWorkDetail(connection, workId),
+  const { data, isError, refetch } = useBackOnDeletion(
+    useDatabaseQuery(['work-detail', workId], (connection) => loadWorkDetail(connection, workId)),
   );
 
   async function clearPendingOrder(settledIds: string[]): Promise<void> {

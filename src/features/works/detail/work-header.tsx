@@ -5,23 +5,24 @@ import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { WorkSummary } from '@/domain/works/work';
 import { useStartDraft } from '@/providers/use-start-draft';
+import type { WorkDetail } from '@/services/works/load-work-detail';
 import { Button } from '@/ui/button';
 import { Notice } from '@/ui/notice';
 import { Text } from '@/ui/text';
 import { SCREEN_MARGIN } from '@/ui/theme';
 
 import { CoverWithText } from '../cover/cover-with-text';
-import { formatTextLength, joinCaptionParts } from '../format-totals';
+import { useCaptionFormat } from '../use-caption-format';
 import { getWorkReaderRoute } from '../work-routes';
 import { ExportButton } from './export-button';
 import { FinishSeal } from './finish-seal';
 
 const MAX_LARGE_TITLE_LENGTH = 16;
 
-export function WorkHeader({ work }: { work: WorkSummary }): ReactNode {
+export function WorkHeader({ work }: { work: WorkDetail }): ReactNode {
   const { t } = useTranslation();
+  const { joinParts, formatTextLength } = useCaptionFormat();
   const startDraft = useStartDraft();
   const { finishedPieceId } = useLocalSearchParams<{ finishedPieceId?: string }>();
   const isStampRequested = finishedPieceId !== undefined;
@@ -44,13 +45,13 @@ export function WorkHeader({ work }: { work: WorkSummary }): ReactNode {
           {work.title}
         </Text>
         <Text variant="caption" color="textSecondary">
-          {joinCaptionParts([
+          {joinParts([
             t(`common.genre.${work.genre}`),
             t('common.pieceCount', { count: work.finishedPieceCount }),
           ])}
         </Text>
         <Text variant="caption" color="textSecondary">
-          {formatTextLength(work.characterCount, t)}
+          {formatTextLength(work.characterCount)}
         </Text>
       </CoverWithText>
       {wasOpenedByFinish && hasFinishedPiece && (

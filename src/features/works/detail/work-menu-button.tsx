@@ -1,4 +1,6 @@
+import { router } from 'expo-router';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import FileInput from 'lucide-react-native/icons/file-input';
 import TextCursorInput from 'lucide-react-native/icons/text-cursor-input';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useState } from 'react';
@@ -8,6 +10,7 @@ import type { Work } from '@/domain/works/work';
 import { IconButton } from '@/ui/icon-button';
 import { MenuSheet } from '@/ui/menu-sheet';
 
+import { getImportRoute } from '../work-routes';
 import { DeleteWorkSheet } from './delete-work-sheet';
 import { RenameDialog } from './rename-dialog';
 
@@ -24,6 +27,11 @@ export function WorkMenuButton({ work }: { work: Work }): ReactNode {
           title={work.title}
           onClose={closeOverlay}
           items={[
+            work.genre !== 'poem' && {
+              icon: FileInput,
+              label: t('works.importPiece'),
+              onSelect: () => router.navigate(getImportRoute(work.id)),
+            },
             {
               icon: TextCursorInput,
               label: t('works.rename.action'),

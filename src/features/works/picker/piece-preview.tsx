@@ -6,11 +6,12 @@ import { Card } from '@/ui/card';
 import { Text } from '@/ui/text';
 
 import { CoverWithText } from '../cover/cover-with-text';
-import { formatTextLength } from '../format-totals';
+import { useCaptionFormat } from '../use-caption-format';
 
 /** A piece beside the cover of the work that it is about to join. */
 export function PiecePreview({ piece, workTitle }: { piece: Piece; workTitle: string }): ReactNode {
   const { t } = useTranslation();
+  const { formatTextLength } = useCaptionFormat();
   return (
     <Card>
       <CoverWithText genre={piece.genre} title={workTitle} width={88}>
@@ -21,7 +22,7 @@ export function PiecePreview({ piece, workTitle }: { piece: Piece; workTitle: st
           {piece.displayTitle || t('common.untitled')}
         </Text>
         <Text variant="caption" color="textSecondary">
-          {formatTextLength(piece.characterCount, t)}
+          {formatTextLength(piece.characterCount)}
         </Text>
       </CoverWithText>
     </Card>

@@ -4,13 +4,12 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { Genre } from '@/domain/genre';
+import { BookCover } from '@/ui/book-cover';
 import { Icon } from '@/ui/icon';
 import { Text } from '@/ui/text';
 import { RADII } from '@/ui/theme';
 import { createThemedStyles } from '@/ui/theme-context';
 import { Touchable } from '@/ui/touchable';
-
-import { BookCover } from '../cover/book-cover';
 
 const THUMBNAIL_WIDTH = 38;
 

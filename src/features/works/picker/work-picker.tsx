@@ -11,13 +11,14 @@ import type { Action } from '@/providers/use-action';
 import type { WorkTarget } from '@/services/works/finish-piece';
 import { Button } from '@/ui/button';
 import { Divider } from '@/ui/divider';
+import { ScreenFooter } from '@/ui/screen-footer';
 import { Text } from '@/ui/text';
 import { TextField } from '@/ui/text-field';
 import type { TextInputHandle } from '@/ui/text-input';
 import { SCREEN_MARGIN } from '@/ui/theme';
 import { createThemedStyles } from '@/ui/theme-context';
 
-import { formatWorkTotals } from '../format-totals';
+import { useCaptionFormat } from '../use-caption-format';
 import { useTitleField } from '../use-title-field';
 import { PiecePreview } from './piece-preview';
 import { WorkOption } from './work-option';
@@ -47,6 +48,7 @@ export function WorkPicker({
   confirmAction,
 }: WorkPickerProps): ReactNode {
   const { t } = useTranslation();
+  const { formatWorkTotals } = useCaptionFormat();
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   const titleInputRef = useRef<TextInputHandle>(null);
@@ -101,7 +103,7 @@ export function WorkPicker({
             <Divider />
             <WorkOption
               title={work.title}
-              description={formatWorkTotals(work, t)}
+              description={formatWorkTotals(work)}
               coverGenre={work.genre}
               isSelected={work.id === selectedWorkId}
               onSelect={() => selectWork(work.id)}
@@ -110,9 +112,9 @@ export function WorkPicker({
         )}
       />
       <KeyboardStickyView offset={{ opened: bottom }}>
-        <View style={[styles.footer, { paddingBottom: bottom + 12 }]}>
+        <ScreenFooter style={styles.footer}>
           <Button label={confirmLabel} isBusy={confirmAction.isPending} onPress={submitTarget} />
-        </View>
+        </ScreenFooter>
       </KeyboardStickyView>
     </>
   );
@@ -123,5 +125,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
   question: { marginTop: 24, marginBottom: 4 },
   field: { paddingBottom: 20 },
   hiddenField: { display: 'none' },
-  footer: { paddingHorizontal: SCREEN_MARGIN, paddingTop: 12, backgroundColor: colors.background },
+  footer: { backgroundColor: colors.background },
 }));

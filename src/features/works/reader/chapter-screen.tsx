@@ -19,14 +19,17 @@ import { StackHeader } from '@/ui/stack-header';
 import { Text } from '@/ui/text';
 import { Touchable } from '@/ui/touchable';
 
+import { useBackOnDeletion } from '../use-back-on-deletion';
 import { BookHeading } from './book-heading';
 import { BookText } from './book-text';
 
 export function ChapterScreen(): ReactNode {
   const { t } = useTranslation();
   const { workId, pieceId } = useLocalSearchParams<{ workId: string; pieceId: string }>();
-  const pageQuery = useDatabaseQuery(['chapter-page', workId, pieceId], (connection) =>
-    loadChapterPage(connection, workId, pieceId),
+  const pageQuery = useBackOnDeletion(
+    useDatabaseQuery(['chapter-page', workId, pieceId], (connection) =>
+      loadChapterPage(connection, workId, pieceId),
+    ),
   );
 
   return (

@@ -10,8 +10,8 @@ import { MAX_CONTENT_WIDTH, SCREEN_MARGIN } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
 import { VirtualList } from '@/ui/virtual-list';
 
-import { BookCover } from '../cover/book-cover';
-import { formatWorkTotals, joinCaptionParts } from '../format-totals';
+import { WorkCover } from '../cover/work-cover';
+import { useCaptionFormat } from '../use-caption-format';
 import { COLUMN_GAP, computeShelfLayout } from './compute-shelf-layout';
 
 /** Each cell holds half of the gap on either side, which leaves room for the cover's shadow. */
@@ -19,6 +19,7 @@ const CELL_MARGIN = COLUMN_GAP / 2;
 
 export function Shelf({ works }: { works: WorkSummary[] }): ReactNode {
   const { t } = useTranslation();
+  const { joinParts } = useCaptionFormat();
   const windowWidth = useWindowDimensions().width;
   const [shelfWidth, setShelfWidth] = useState(Math.min(windowWidth, MAX_CONTENT_WIDTH));
   const { columnCount, coverWidth } = computeShelfLayout(shelfWidth);
@@ -40,12 +41,14 @@ export function Shelf({ works }: { works: WorkSummary[] }): ReactNode {
         contentContainerStyle={styles.content}
         estimatedItemSize={300}
         ListHeaderComponent={
-          <Text variant="caption" color="textSecondary" style={styles.totals}>
-            {joinCaptionParts([
-              t('works.workCount', { count: works.length }),
-              t('works.finishedCount', { count: finishedPieceCount }),
-            ])}
-          </Text>
+          <View style={styles.totals}>
+            <Text variant="caption" color="textSecondary">
+              {joinParts([
+                t('works.workCount', { count: works.length }),
+                t('works.finishedCount', { count: finishedPieceCount }),
+              ])}
+            </Text>
+          </View>
         }
         renderItem={({ item }) => <ShelfItem work={item} width={coverWidth} />}
       />
@@ -54,15 +57,15 @@ export function Shelf({ works }: { works: WorkSummary[] }): ReactNode {
 }
 
 function ShelfItem({ work, width }: { work: WorkSummary; width: number }): ReactNode {
-  const { t } = useTranslation();
-  const totals = formatWorkTotals(work, t);
+  const { formatWorkTotals } = useCaptionFormat();
+  const totals = formatWorkTotals(work);
   return (
     <Touchable
       aria-label={`${work.title}, ${totals}`}
       onPress={() => router.navigate(getWorkRoute(work.id))}
       style={[styles.item, { width }]}
     >
-      <BookCover genre={work.genre} title={work.title} width={width} />
+      <WorkCover genre={work.genre} title={work.title} width={width} />
       <Text variant="heading" scale={0.9} numberOfLines={2} style={styles.title}>
         {work.title}
       </Text>

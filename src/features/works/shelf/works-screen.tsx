@@ -14,6 +14,7 @@ import { Screen } from '@/ui/screen';
 import { TabHeader } from '@/ui/tab-header';
 
 import { Shelf } from './shelf';
+import { ShelfMenuButton } from './shelf-menu-button';
 
 export function WorksScreen(): ReactNode {
   const { t } = useTranslation();
@@ -26,6 +27,7 @@ export function WorksScreen(): ReactNode {
           label={t('common.search')}
           onPress={() => router.navigate('/search')}
         />
+        <ShelfMenuButton />
       </TabHeader>
       <QueryContent query={worksQuery}>
         {(works) => (works.length > 0 ? <Shelf works={works} /> : <EmptyShelf />)}
@@ -43,6 +45,11 @@ function EmptyShelf(): ReactNode {
       description={t('works.empty.description')}
     >
       <Button icon={PenLine} label={t('works.empty.action')} onPress={() => router.navigate('/')} />
+      <Button
+        variant="text"
+        label={t('backup.newPhone.link')}
+        onPress={() => router.navigate('/restore')}
+      />
     </EmptyState>
   );
 }
