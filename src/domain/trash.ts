@@ -9,7 +9,7 @@ export interface TrashItem {
   id: string;
   title: string;
   genre: Genre;
-  /** The start of a piece's text. It is empty for a work. */
+  /** An excerpt of a piece's text. It is empty for a work. */
   excerpt: string;
   /** The title of the work that a piece returns to. */
   workTitle: string | null;

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { ListRow, type ListRowProps } from './list-row';
 import { Sheet } from './sheet';
@@ -24,7 +25,11 @@ interface MenuSheetProps {
 export function MenuSheet({ title, message, items, onClose }: MenuSheetProps): ReactNode {
   return (
     <Sheet title={title} onClose={onClose}>
-      {message !== undefined && <Text color="textSecondary">{message}</Text>}
+      {message !== undefined && (
+        <Text color="textSecondary" style={styles.message}>
+          {message}
+        </Text>
+      )}
       {items
         .filter((item) => item !== false)
         .map(({ onSelect, ...rowProps }, index) => (
@@ -40,3 +45,5 @@ export function MenuSheet({ title, message, items, onClose }: MenuSheetProps): R
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ message: { marginBottom: 8 } });
