@@ -33,12 +33,6 @@ export function SearchField({
     onChangeQuery(query);
   }
 
-  function clearQuery(): void {
-    inputRef.current?.clear();
-    inputRef.current?.focus();
-    changeQuery('');
-  }
-
   return (
     <View style={styles.field}>
       <Icon icon={Search} size={18} color="textSecondary" />
@@ -58,7 +52,7 @@ export function SearchField({
           icon={X}
           label={t('common.clearQuery')}
           color="textSecondary"
-          onPress={clearQuery}
+          onPress={() => inputRef.current?.replaceText('', 0)}
         />
       )}
     </View>

@@ -22,13 +22,13 @@ export function SegmentedControl<Option extends string | number>({
   label,
   options,
   value,
-  columnCount = options.length,
+  columnCount,
   getOptionLabel,
   onChange,
 }: SegmentedControlProps<Option>): ReactNode {
   const styles = useStyles();
   // Rounded down, so that a rounding error cannot wrap the last segment of a row.
-  const minWidth = `${Math.floor(99 / columnCount)}%` as const;
+  const minWidth = `${Math.floor(99 / (columnCount ?? options.length))}%` as const;
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
       {options.map((option) => (

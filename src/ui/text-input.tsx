@@ -1,30 +1,97 @@
-import { type ReactNode, type Ref } from 'react';
+import { useFocusEffect } from 'expo-router';
+import {
+  type ReactNode,
+  type Ref,
+  useCallback,
+  useEffect,
+  useImperativeHandle,
+  useRef,
+} from 'react';
 import {
   Platform,
   TextInput as NativeTextInput,
   type TextInputProps as NativeTextInputProps,
   StyleSheet,
+  useWindowDimensions,
 } from 'react-native';
 
 import { type TypographyProps, useTypography } from './text';
 import { useTheme } from './theme-context';
+import { type TextSelection, useUncontrolledText } from './use-uncontrolled-text';
 
-export type TextInputHandle = NativeTextInput;
+export interface TextInputHandle {
+  /** Without `selection`, the caret stays where it is. */
+  focus(selection?: TextSelection): void;
+  isFocused(): boolean;
+  getSelection(): TextSelection;
+  /** Replaces the whole text, takes focus, and calls `onChangeText`. */
+  replaceText(text: string, caretIndex: number): void;
+}
 
-export interface TextInputProps extends Omit<NativeTextInputProps, 'maxLength'>, TypographyProps {
+export interface TextInputProps
+  extends
+    Omit<NativeTextInputProps, 'maxLength' | 'onSelectionChange' | 'selection' | 'value'>,
+    TypographyProps {
   'aria-label': string;
   ref?: Ref<TextInputHandle>;
 }
 
 /**
- * A borderless input. `value` and `maxLength` can break Korean composition, so pass a constant
- * `defaultValue`, keep the text from `onChangeText` unchanged, and reset the input with `key`.
+ * A borderless input. It is uncontrolled, because `value` and `maxLength` can break Korean
+ * composition. It reads `defaultValue` when it mounts, and loses focus when its screen does.
  */
-export function TextInput({ variant, color, scale, style, ...props }: TextInputProps): ReactNode {
+export function TextInput({
+  ref,
+  defaultValue = '',
+  variant,
+  color,
+  scale,
+  style,
+  onChangeText,
+  ...props
+}: TextInputProps): ReactNode {
   const { colors, colorScheme } = useTheme();
+  const { fontScale } = useWindowDimensions();
   const { lineHeight, ...typography } = useTypography({ variant, color, scale });
+  const inputRef = useRef<NativeTextInput>(null);
+  const selectionRef = useRef({ start: defaultValue.length, end: defaultValue.length });
+  const { textProps, recordText, sendSelection } = useUncontrolledText(
+    defaultValue,
+    JSON.stringify([typography, fontScale]),
+  );
+
+  // Focus follows the selection, so that keyboard avoidance measures the new caret position.
+  const isSendingSelection = 'selection' in textProps;
+  useEffect(() => {
+    if (isSendingSelection) inputRef.current?.focus();
+  }, [isSendingSelection]);
+
+  useFocusEffect(useCallback(() => () => inputRef.current?.blur(), []));
+
+  function changeText(text: string): void {
+    recordText(text);
+    onChangeText?.(text);
+  }
+
+  function focusInput(selection?: TextSelection): void {
+    if (!selection) return inputRef.current?.focus();
+    selectionRef.current = selection;
+    sendSelection(selection);
+  }
+
+  useImperativeHandle(ref, () => ({
+    focus: focusInput,
+    isFocused: () => inputRef.current?.isFocused() ?? false,
+    getSelection: () => selectionRef.current,
+    replaceText(text, caretIndex) {
+      changeText(text);
+      focusInput({ start: caretIndex, end: caretIndex });
+    },
+  }));
+
   return (
     <NativeTextInput
+      ref={inputRef}
       autoCapitalize="none"
       cursorColor={colors.accent}
       keyboardAppearance={colorScheme}
@@ -39,6 +106,11 @@ export function TextInput({ variant, color, scale, style, ...props }: TextInputP
         props.multiline && [styles.multiline, { lineHeight }],
         style,
       ]}
+      onChangeText={changeText}
+      onSelectionChange={(event) => {
+        selectionRef.current = event.nativeEvent.selection;
+      }}
+      {...textProps}
       {...props}
     />
   );

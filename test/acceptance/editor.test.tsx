@@ -1,8 +1,11 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { Keyboard, TextInput } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { getSkeletonSlot } from '@/catalog/skeletons';
 import { getSlotKeys } from '@/domain/skeleton';
 import { createDraft } from '@/services/pieces/create-draft';
+import { changeSettings } from '@/services/settings/change-settings';
 
 import { createSlots, createWork, readSlotTexts } from '../support/library-fixtures';
 import { advanceTime, pressButton, relaunchApp, renderApp, typeText } from '../support/render-app';
@@ -65,6 +68,52 @@ test('sends no text back to an input during typing', async () => {
 
   const { value, defaultValue } = screen.getByLabelText('Body').props;
   expect({ value, defaultValue }).toEqual({ value: undefined, defaultValue: '첫' });
+});
+
+// React Native writes `defaultValue` over the typed text in both of the following cases.
+test('sends the typed text when the accessory bar moves the caret', async () => {
+  await openDraft('poem', ['눈']);
+  fireEvent(screen.getByLabelText('Image'), 'focus');
+  typeText('Image', '첫눈');
+  await pressButton('Next slot');
+
+  await pressButton('Previous slot');
+
+  expect(screen.getByLabelText('Image')).toHaveProp('defaultValue', '첫눈');
+});
+
+test.each([{ theme: 'dark' }, { manuscriptTextSize: 'large' }] as const)(
+  'sends the typed text when the text attributes change with %j',
+  async (changes) => {
+    const { services } = await openDraft('free', ['눈']);
+    typeText('Body', '첫눈');
+
+    await act(() => changeSettings(services, changes));
+    await advanceTime();
+
+    expect(screen.getByLabelText('Body')).toHaveProp('defaultValue', '첫눈');
+  },
+);
+
+test('blurs its inputs when Revise opens', async () => {
+  await openDraft('free', ['눈']);
+  const blurInput = jest.mocked(TextInput.prototype.blur).mockClear();
+
+  await pressButton('Revise');
+
+  expect(blurInput).toHaveBeenCalled();
+});
+
+test('hides the keyboard from the header', async () => {
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+  await jest.mocked(useKeyboardState).withImplementation(
+    () => true,
+    () => openDraft('free'),
+  );
+
+  await pressButton('Hide keyboard');
+
+  expect(dismissKeyboard).toHaveBeenCalledTimes(1);
 });
 
 test('counts characters with and without spaces, and manuscript pages', async () => {

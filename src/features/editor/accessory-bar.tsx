@@ -2,16 +2,14 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { KeyboardStickyView } from 'react-native-keyboard-controller';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { StyleSheet } from 'react-native';
 
 import type { Marks } from '@/domain/drafts/insert-marks';
 import { getSlotKeys, type SlotKey } from '@/domain/skeleton';
 import type { PieceSession } from '@/services/pieces/piece-session';
 import { IconButton } from '@/ui/icon-button';
+import { KeyboardBar } from '@/ui/keyboard-bar';
 import { Text } from '@/ui/text';
-import { createThemedStyles } from '@/ui/theme-context';
 import { Touchable } from '@/ui/touchable';
 
 import { LiveCounts } from './live-counts';
@@ -39,59 +37,48 @@ export function AccessoryBar({
   onInsertMarks,
 }: AccessoryBarProps): ReactNode {
   const { t } = useTranslation();
-  const styles = useStyles();
-  const { bottom } = useSafeAreaInsets();
   const slotKeys = getSlotKeys(session.piece.genre);
   const activeIndex = activeSlotKey ? slotKeys.indexOf(activeSlotKey) : -1;
   const previousSlotKey = slotKeys[activeIndex - 1];
   const nextSlotKey = slotKeys[activeIndex + 1];
 
   return (
-    <KeyboardStickyView offset={{ opened: bottom }} style={[styles.bar, { paddingBottom: bottom }]}>
-      <View role="toolbar" style={styles.row}>
-        {slotKeys.length > 1 && (
-          <>
-            <IconButton
-              icon={ChevronUp}
-              label={t('editor.bar.previousSlot')}
-              disabled={!previousSlotKey}
-              onPress={() => previousSlotKey && onFocusSlot(previousSlotKey)}
-            />
-            <IconButton
-              icon={ChevronDown}
-              label={t('editor.bar.nextSlot')}
-              disabled={!nextSlotKey}
-              onPress={() => nextSlotKey && onFocusSlot(nextSlotKey)}
-            />
-          </>
-        )}
-        {MARK_BUTTONS.map(({ labelKey, symbol, marks }) => (
-          <Touchable
-            key={labelKey}
-            aria-label={t(labelKey)}
-            disabled={!activeSlotKey}
-            onPress={() => onInsertMarks(marks)}
-            style={styles.markButton}
-          >
-            <Text variant="title" allowFontScaling={false}>
-              {symbol}
-            </Text>
-          </Touchable>
-        ))}
-        <LiveCounts session={session} />
-      </View>
-    </KeyboardStickyView>
+    <KeyboardBar style={styles.bar}>
+      {slotKeys.length > 1 && (
+        <>
+          <IconButton
+            icon={ChevronUp}
+            label={t('editor.bar.previousSlot')}
+            disabled={!previousSlotKey}
+            onPress={() => previousSlotKey && onFocusSlot(previousSlotKey)}
+          />
+          <IconButton
+            icon={ChevronDown}
+            label={t('editor.bar.nextSlot')}
+            disabled={!nextSlotKey}
+            onPress={() => nextSlotKey && onFocusSlot(nextSlotKey)}
+          />
+        </>
+      )}
+      {MARK_BUTTONS.map(({ labelKey, symbol, marks }) => (
+        <Touchable
+          key={labelKey}
+          aria-label={t(labelKey)}
+          disabled={!activeSlotKey}
+          onPress={() => onInsertMarks(marks)}
+          style={styles.markButton}
+        >
+          <Text variant="title" allowFontScaling={false}>
+            {symbol}
+          </Text>
+        </Touchable>
+      ))}
+      <LiveCounts session={session} />
+    </KeyboardBar>
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
-  bar: { borderTopWidth: 1, borderColor: colors.border, backgroundColor: colors.surface },
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    minHeight: ACCESSORY_BAR_HEIGHT,
-    paddingLeft: 2,
-    paddingRight: 12,
-  },
+const styles = StyleSheet.create({
+  bar: { minHeight: ACCESSORY_BAR_HEIGHT, paddingLeft: 2, paddingRight: 12 },
   markButton: { alignItems: 'center', justifyContent: 'center' },
-}));
+});

@@ -1,8 +1,10 @@
 import { router } from 'expo-router';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import KeyboardOff from 'lucide-react-native/icons/keyboard-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet } from 'react-native';
+import { Keyboard, Pressable, StyleSheet } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useStore } from 'zustand';
 
 import { hasText } from '@/domain/drafts/piece-content';
@@ -25,8 +27,17 @@ interface EditorHeaderProps {
 
 export function EditorHeader({ session, onFinish, onOpenMenu }: EditorHeaderProps): ReactNode {
   const { t } = useTranslation();
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   return (
     <StackHeader content={<SaveStatusText session={session} />}>
+      {isKeyboardVisible && (
+        <IconButton
+          icon={KeyboardOff}
+          label={t('editor.hideKeyboard')}
+          color="textSecondary"
+          onPress={() => Keyboard.dismiss()}
+        />
+      )}
       <Touchable
         onPress={() => router.navigate(getPieceRoute(session.piece.id, 'revise'))}
         style={styles.action}

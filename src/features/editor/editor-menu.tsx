@@ -1,10 +1,11 @@
-import { router } from 'expo-router';
+import { router, useNavigation } from 'expo-router';
 import Copy from 'lucide-react-native/icons/copy';
 import History from 'lucide-react-native/icons/history';
 import Share from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
 
 import { formatPieceText } from '@/domain/drafts/piece-text';
 import { getPieceRoute } from '@/providers/routes';
@@ -23,9 +24,13 @@ export function EditorMenu({
 }): ReactNode {
   const { t } = useTranslation();
   const { copyText, shareText } = useTextActions();
-  const trashPiece = useTrashPiece(navigateBack);
+  const navigation = useNavigation();
+  const trashPiece = useTrashPiece(() => {
+    // During a slow write the writer may have left already.
+    if (navigation.isFocused()) navigateBack();
+  });
   const pieceId = session.piece.id;
-  const text = formatPieceText(session.store.getState().content);
+  const text = useStore(session.store, ({ content }) => formatPieceText(content));
 
   return (
     <MenuSheet

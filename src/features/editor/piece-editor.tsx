@@ -58,6 +58,7 @@ export function PieceEditor({ session, selection }: PieceEditorProps): ReactNode
       <KeyboardAwareScrollView
         ref={scrollViewRef}
         bottomOffset={ACCESSORY_BAR_HEIGHT + CARET_MARGIN}
+        disableScrollOnKeyboardHide
         keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}

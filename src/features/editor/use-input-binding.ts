@@ -12,8 +12,6 @@ interface InputBinding {
   key: number;
   defaultValue: string;
   changeText(text: string): void;
-  /** Stores text that the app, and not the keyboard, puts into the mounted input. */
-  replaceText(text: string): void;
 }
 
 function getFieldText(session: PieceSession, field: Field): string {
@@ -48,10 +46,5 @@ export function useInputBinding(session: PieceSession, field: Field): InputBindi
     else session.setSlotText(field, text);
   }
 
-  function replaceText(text: string): void {
-    changeText(text);
-    setInputProps((current) => ({ ...current, defaultValue: text }));
-  }
-
-  return { key, defaultValue, changeText, replaceText };
+  return { key, defaultValue, changeText };
 }

@@ -2,13 +2,12 @@ import { type RefObject, useRef, useState } from 'react';
 import type { LayoutRectangle } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
-import type { Marks } from '@/domain/drafts/insert-marks';
+import { insertMarks, type Marks } from '@/domain/drafts/insert-marks';
 import { getSlotText } from '@/domain/drafts/piece-content';
 import type { SlotKey } from '@/domain/skeleton';
 import type { SlotSelection } from '@/providers/routes';
 import type { PieceSession } from '@/services/pieces/piece-session';
-
-import type { SlotInputHandle } from './slot-input';
+import type { TextInputHandle } from '@/ui/text-input';
 
 /** The distance from the top of the scroll view to the caret after opening. */
 const INITIAL_CARET_OFFSET = 240;
@@ -16,16 +15,20 @@ const INITIAL_CARET_OFFSET = 240;
 interface SlotFocus {
   activeSlotKey: SlotKey | null;
   setActiveSlotKey(slotKey: SlotKey | null): void;
-  registerInput(slotKey: SlotKey, input: SlotInputHandle | null): void;
+  registerInput(slotKey: SlotKey, input: TextInputHandle | null): void;
   handleSlotLayout(slotKey: SlotKey, layout: LayoutRectangle): void;
   focusSlot(slotKey: SlotKey): void;
   insertMarks(marks: Marks): void;
 }
 
+function getCurrentText(session: PieceSession, slotKey: SlotKey): string {
+  return getSlotText(session.store.getState().content.slots, slotKey);
+}
+
 function getLastEditSelection(session: PieceSession): SlotSelection | null {
-  const { content, lastSlotKey } = session.store.getState();
+  const { lastSlotKey } = session.store.getState();
   if (lastSlotKey === null) return null;
-  const { length } = getSlotText(content.slots, lastSlotKey);
+  const { length } = getCurrentText(session, lastSlotKey);
   return { slotKey: lastSlotKey, start: length, end: length };
 }
 
@@ -37,21 +40,21 @@ export function useSlotFocus(
 ): SlotFocus {
   const [initialSelection] = useState(() => requestedSelection ?? getLastEditSelection(session));
   const [activeSlotKey, setActiveSlotKey] = useState(initialSelection?.slotKey ?? null);
-  const inputsRef = useRef(new Map<SlotKey, SlotInputHandle | null>());
+  const inputsRef = useRef(new Map<SlotKey, TextInputHandle | null>());
   const hasOpenedRef = useRef(false);
 
   function handleSlotLayout(slotKey: SlotKey, { y, height }: LayoutRectangle): void {
     if (hasOpenedRef.current || slotKey !== initialSelection?.slotKey) return;
     hasOpenedRef.current = true;
     const { start, end } = initialSelection;
-    inputsRef.current.get(slotKey)?.focus({ start, end });
-
-    const { length } = getSlotText(session.store.getState().content.slots, slotKey);
+    const { length } = getCurrentText(session, slotKey);
     const estimatedCaretY = y + (height * start) / Math.max(length, 1);
     scrollViewRef.current?.scrollTo({
       y: Math.max(0, estimatedCaretY - INITIAL_CARET_OFFSET),
       animated: false,
     });
+    // Keyboard avoidance measures the input when it takes focus, so the scroll comes first.
+    inputsRef.current.get(slotKey)?.focus({ start, end });
   }
 
   return {
@@ -63,10 +66,15 @@ export function useSlotFocus(
     },
     focusSlot(slotKey) {
       setActiveSlotKey(slotKey);
-      inputsRef.current.get(slotKey)?.focus();
+      const { length } = getCurrentText(session, slotKey);
+      inputsRef.current.get(slotKey)?.focus({ start: length, end: length });
     },
     insertMarks(marks) {
-      if (activeSlotKey) inputsRef.current.get(activeSlotKey)?.insertMarks(marks);
+      const input = activeSlotKey && inputsRef.current.get(activeSlotKey);
+      if (!input) return;
+      const oldText = getCurrentText(session, activeSlotKey);
+      const { text, caretIndex } = insertMarks(oldText, input.getSelection(), marks);
+      input.replaceText(text, caretIndex);
     },
   };
 }

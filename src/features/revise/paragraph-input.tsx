@@ -1,7 +1,6 @@
 import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { Span } from '@/domain/text/span';
 import type { ParagraphEdit } from '@/services/revise/paragraph-edit';
 import { Card } from '@/ui/card';
 import { TextInput, type TextInputHandle } from '@/ui/text-input';
@@ -18,13 +17,9 @@ export function ParagraphInput({ edit, onBlur }: ParagraphInputProps): ReactNode
   const styles = useStyles();
   const inputRef = useRef<TextInputHandle>(null);
   const [defaultValue] = useState(edit.getText);
-  // Controlled only until the input has focus, so that it never interferes with composition.
-  const [selection, setSelection] = useState<Span | undefined>({
-    start: edit.initialCaretIndex,
-    end: edit.initialCaretIndex,
-  });
+  const caretIndex = edit.initialCaretIndex;
 
-  useEffect(() => inputRef.current?.focus(), []);
+  useEffect(() => inputRef.current?.focus({ start: caretIndex, end: caretIndex }), [caretIndex]);
 
   return (
     <Card style={styles.card}>
@@ -35,10 +30,8 @@ export function ParagraphInput({ edit, onBlur }: ParagraphInputProps): ReactNode
         multiline
         scrollEnabled={false}
         defaultValue={defaultValue}
-        selection={selection}
         onBlur={onBlur}
         onChangeText={edit.setText}
-        onFocus={() => setSelection(undefined)}
       />
     </Card>
   );
