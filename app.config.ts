@@ -105,7 +105,7 @@ export default function createConfig(): ExpoConfig {
       // Mods run in reverse order, so this must precede expo-notifications.
       './plugins/without-push-entitlement.ts',
       './plugins/with-backup-exclusion.ts',
-      'expo-router',
+      ['expo-router', { sitemap: false }],
       'expo-iap',
       ['expo-localization', { supportedLocales: Object.keys(APP_NAMES) }],
       ['expo-notifications', { icon: './assets/notification-icon.png', color: COLORS.accent }],

@@ -10,7 +10,7 @@ import { createAppServices } from '@/services/app-services';
 
 import { getBundledLiterature } from './content/literature/bundled-literature';
 
-// `StartupGate` hides the splash screen when the services are ready or have failed.
+// `RootLayout` hides the splash screen after its first layout, and `StartupGate` after a failure.
 void preventAutoHideAsync();
 
 const adapters = createNativeAdapters(getBundledLiterature());

@@ -17,9 +17,8 @@ const FONT_FILES = {
 /** The whole app. An entry point decides which adapters `createServices` uses. */
 export function AppRoot(props: StartupProps): ReactNode {
   const [areFontsLoaded, fontError] = useFonts(FONT_FILES);
-  if (!areFontsLoaded && !fontError) return null;
   return (
-    <StartupGate {...props}>
+    <StartupGate {...props} isLoadingFonts={!areFontsLoaded && !fontError}>
       <ExpoRoot context={routeContext} />
     </StartupGate>
   );

@@ -9,6 +9,7 @@ import type { LiteratureSource } from './literature-source';
 import type { Network } from './network';
 import type { Reminders } from './reminders';
 import type { Sharing } from './sharing';
+import type { SystemUi } from './system-ui';
 
 /** Every device capability except SQLite. An entry point supplies real adapters or stand-ins. */
 export interface PlatformAdapters {
@@ -24,6 +25,7 @@ export interface PlatformAdapters {
   network: Network;
   reminders: Reminders;
   sharing: Sharing;
+  systemUi: SystemUi;
   generateId(): string;
   /** Returns the ISO 639 code of the device's preferred language. */
   getDeviceLanguageCode(): string;

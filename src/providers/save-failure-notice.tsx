@@ -5,19 +5,30 @@ import { useStore } from 'zustand';
 
 import { formatPieceText } from '@/domain/drafts/piece-text';
 import type { PieceSession } from '@/services/pieces/piece-session';
-import { Notice } from '@/ui/notice';
+import { Notice, type NoticeAction } from '@/ui/notice';
 import { SCREEN_MARGIN } from '@/ui/theme';
 
 import { useTextActions } from './use-text-actions';
 
+interface SaveFailureNoticeProps {
+  session: PieceSession;
+  message?: string;
+  extraActions?: readonly NoticeAction[];
+}
+
 /** Offers Retry and Copy while the session's latest save has failed. */
-export function SaveFailureNotice({ session }: { session: PieceSession }): ReactNode {
+export function SaveFailureNotice({
+  session,
+  message,
+  extraActions = [],
+}: SaveFailureNoticeProps): ReactNode {
   const { t } = useTranslation();
   const { copyText } = useTextActions();
   const hasFailed = useStore(session.store, (state) => state.saveStatus === 'failed');
   if (!hasFailed) return null;
 
   const actions = [
+    ...extraActions,
     {
       label: t('common.piece.copy'),
       onPress: () => copyText(formatPieceText(session.store.getState().content)),
@@ -26,7 +37,7 @@ export function SaveFailureNotice({ session }: { session: PieceSession }): React
   ];
   return (
     <View style={styles.container}>
-      <Notice tone="error" message={t('common.piece.saveFailed')} actions={actions} />
+      <Notice tone="error" message={message ?? t('common.piece.saveFailed')} actions={actions} />
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import { router, useFocusEffect } from 'expo-router';
+import { useFocusEffect } from 'expo-router';
 import { useCallback, useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,7 +6,6 @@ import type { PieceSession } from '@/services/pieces/piece-session';
 import type { QueryState } from '@/ui/query-content';
 import { useShowToast } from '@/ui/toast';
 
-import { getEditorRoute } from './routes';
 import { useServices } from './services-context';
 
 /** Holds the piece's shared session while the screen is mounted, and saves when it loses focus. */
@@ -23,13 +22,8 @@ export function usePieceSession(pieceId: string): QueryState<PieceSession> {
         if (outcome === 'returned-to-draft')
           showToast({ message: t('common.piece.returnedToDraft') });
       },
-      () => {
-        const reopenPiece = (): void => router.navigate(getEditorRoute(session.piece.id));
-        showToast({
-          message: t('common.piece.closeFailed'),
-          action: { label: t('common.piece.reopen'), onPress: reopenPiece },
-        });
-      },
+      // `pieceSessions.unsavedSessions` reports a failed save.
+      () => undefined,
     ),
   );
 

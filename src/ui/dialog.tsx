@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from './button';
 import { Overlay } from './overlay';
+import { OverlayTitle } from './overlay-title';
 import { Text } from './text';
 import { RADII, SCREEN_MARGIN } from './theme';
 import { createThemedStyles } from './theme-context';
@@ -48,9 +49,7 @@ export function Dialog({
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}
           >
-            <Text role="heading" variant="title">
-              {title}
-            </Text>
+            <OverlayTitle>{title}</OverlayTitle>
             {message !== undefined && <Text color="textSecondary">{message}</Text>}
             {children}
           </ScrollView>

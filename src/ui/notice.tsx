@@ -16,10 +16,15 @@ const TONES = {
   error: { icon: CircleAlert, color: 'accent', background: 'accentMuted' },
 } as const;
 
+export interface NoticeAction {
+  label: string;
+  onPress: () => void;
+}
+
 interface NoticeProps {
   tone: keyof typeof TONES;
   message: string;
-  actions?: readonly { label: string; onPress: () => void }[];
+  actions?: readonly NoticeAction[];
 }
 
 /** An inline message. A screen reader announces a success or an error when it appears. */

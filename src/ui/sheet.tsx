@@ -1,5 +1,5 @@
 import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
@@ -7,10 +7,11 @@ import Animated, { SlideOutDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Overlay } from './overlay';
-import { Text } from './text';
+import { OverlayTitle } from './overlay-title';
 import { MAX_CONTENT_WIDTH, MOTION_DURATION_MS, RADII, SCREEN_MARGIN, SHADOWS } from './theme';
 import { createThemedStyles } from './theme-context';
 import { useBackHandler } from './use-back-handler';
+import { useScreenReaderFocus } from './use-screen-reader-focus';
 
 const ANIMATION_CONFIG = { duration: 250 };
 
@@ -23,6 +24,8 @@ interface SheetProps {
   maxHeightRatio?: number;
   /** A fixed height above the bottom inset, within `maxHeightRatio`. The default fits the content. */
   height?: number;
+  /** Identifies what `children` show. A new value scrolls them to the top. */
+  contentKey?: string;
   onHeightChange?: (height: number) => void;
   children: ReactNode;
 }
@@ -48,6 +51,7 @@ function SheetSurface({
   footer,
   maxHeightRatio = 0.88,
   height,
+  contentKey,
   onHeightChange,
   children,
 }: SheetProps): ReactNode {
@@ -55,6 +59,13 @@ function SheetSurface({
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   const maxHeight = useWindowDimensions().height * maxHeightRatio;
+  const handleRef = useScreenReaderFocus<View>();
+  const scrollViewRef = useRef<ScrollView>(null);
+
+  useEffect(() => {
+    scrollViewRef.current?.scrollTo({ y: 0, animated: false });
+  }, [contentKey]);
+
   return (
     <Animated.View
       pointerEvents="box-none"
@@ -81,6 +92,7 @@ function SheetSurface({
               style={{ height: height && height + bottom, maxHeight, paddingBottom: bottom + 12 }}
             >
               <Pressable
+                ref={title === undefined ? handleRef : undefined}
                 role="button"
                 aria-label={t('common.closeSheet')}
                 hitSlop={10}
@@ -89,11 +101,15 @@ function SheetSurface({
               >
                 <View style={styles.handle} />
               </Pressable>
-              <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+              <ScrollView
+                ref={scrollViewRef}
+                alwaysBounceVertical={false}
+                contentContainerStyle={styles.content}
+              >
                 {title !== undefined && (
-                  <Text role="heading" variant="title" numberOfLines={2} style={styles.title}>
+                  <OverlayTitle numberOfLines={2} style={styles.title}>
                     {title}
-                  </Text>
+                  </OverlayTitle>
                 )}
                 {children}
               </ScrollView>

@@ -1,4 +1,4 @@
-import { type ReactNode, use } from 'react';
+import { type ReactNode, type Ref, use } from 'react';
 import {
   Text as NativeText,
   type TextProps as NativeTextProps,
@@ -16,6 +16,7 @@ export interface TypographyProps {
 }
 
 interface TextProps extends NativeTextProps, TypographyProps {
+  ref?: Ref<NativeText>;
   align?: TextStyle['textAlign'];
 }
 

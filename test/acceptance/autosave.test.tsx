@@ -4,7 +4,7 @@ import { createDraft } from '@/services/pieces/create-draft';
 
 import { SLOW_COMMIT_MS } from '../fakes/fake-disk';
 import { createSlots, readSlotTexts } from '../support/library-fixtures';
-import { advanceTime, pressButton, renderApp, typeText } from '../support/render-app';
+import { advanceTime, pressButton, pressByRole, renderApp, typeText } from '../support/render-app';
 import { createTestServices, restartServices } from '../support/test-services';
 
 const STORED_TEXT = '저장된 글';
@@ -147,6 +147,27 @@ describe('when the disk is full', () => {
     await pressButton('Copy');
 
     expect(await services.clipboard.getText()).toBe(`A\n\n${LARGE_TEXT}`);
+  });
+
+  test('keeps warning about a closed piece on other screens', async () => {
+    await failSaveOnFullDisk();
+    await pressButton('Back');
+    await advanceTime(60_000);
+
+    await pressByRole('tab', 'Works');
+
+    expect(screen.getByText(/changes that are not saved/)).toBeOnTheScreen();
+  });
+
+  test('removes the warning about a closed piece when an automatic retry succeeds', async () => {
+    const { services, readCommittedText } = await failSaveOnFullDisk();
+    await pressButton('Back');
+    await services.driver.executeStatement('PRAGMA max_page_count = 100000');
+
+    await advanceTime(15_000);
+
+    expect(screen.queryByText(/not saved/)).toBeNull();
+    expect(await readCommittedText()).toBe(LARGE_TEXT);
   });
 
   test('shows the unsaved text again after leaving and reopening the piece', async () => {

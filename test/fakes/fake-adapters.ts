@@ -59,6 +59,7 @@ export function createFakeAdapters(): FakeAdapters {
     openedUrls,
     reminders: createFakeReminders(),
     sharing: createFakeSharing(disk),
+    systemUi: { setAppearance: () => undefined, moveScreenReaderFocus: () => undefined },
     generateId: () => `id-${(generatedIdCount += 1)}`,
     getDeviceLanguageCode: () => 'en',
     async openUrl(url) {

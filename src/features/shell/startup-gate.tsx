@@ -21,23 +21,31 @@ type StartupState =
   | { status: 'ready'; services: AppServices }
   | { status: 'failed'; error: unknown };
 
+interface StartupGateProps extends StartupProps {
+  /** The database opens in the meantime, and nothing renders. */
+  isLoadingFonts?: boolean;
+  children: ReactNode;
+}
+
 /** Renders `children` once the database is open. A failure shows its cause and changes no data. */
 export function StartupGate({
   createServices,
   deviceLanguageCode,
+  isLoadingFonts = false,
   children,
-}: StartupProps & { children: ReactNode }): ReactNode {
+}: StartupGateProps): ReactNode {
   const [state, setState] = useState<StartupState>({ status: 'loading' });
 
   useEffect(() => {
-    if (state.status !== 'loading') return SplashScreen.hide();
+    if (state.status === 'failed') SplashScreen.hide();
+    if (state.status !== 'loading') return;
     createServices().then(
       (services) => setState({ status: 'ready', services }),
       (error: unknown) => setState({ status: 'failed', error }),
     );
   }, [createServices, state.status]);
 
-  if (state.status === 'loading') return null;
+  if (state.status === 'loading' || isLoadingFonts) return null;
   if (state.status === 'ready')
     return <AppProviders services={state.services}>{children}</AppProviders>;
   return (

@@ -6,7 +6,7 @@ import SpellCheck from 'lucide-react-native/icons/spell-check';
 import Sprout from 'lucide-react-native/icons/sprout';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View, type ViewProps } from 'react-native';
 
 import { useMilestoneToast } from '@/providers/use-milestone-toast';
 import { useReminderSync } from '@/providers/use-reminder-sync';
@@ -23,6 +23,12 @@ const TABS = [
   { routeName: 'drill', labelKey: 'shell.tabs.drill', icon: SpellCheck },
   { routeName: 'growth', labelKey: 'shell.tabs.growth', icon: Sprout },
 ] as const;
+
+/** iOS maps neither `tablist` nor `tab` to a trait, and announces the children of a `tabbar` as tabs. */
+const TAB_BAR_ROLE = Platform.select<ViewProps>({
+  ios: { accessibilityRole: 'tabbar' },
+  default: { role: 'tablist' },
+});
 
 export function TabLayout(): ReactNode {
   useMilestoneToast();
@@ -42,7 +48,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const styles = useStyles();
   const selectedRouteName = state.routes[state.index]?.name;
   return (
-    <View role="tablist" style={[styles.bar, { paddingBottom: Math.max(insets.bottom, 4) }]}>
+    <View {...TAB_BAR_ROLE} style={[styles.bar, { paddingBottom: Math.max(insets.bottom, 4) }]}>
       {TABS.map(({ routeName, labelKey, icon }) => {
         const isSelected = routeName === selectedRouteName;
         const color = isSelected ? 'accent' : 'textSecondary';

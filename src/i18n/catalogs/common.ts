@@ -75,8 +75,6 @@ export const commonCatalog = defineCatalog({
       history: 'Revision history',
       saveFailed:
         'Your latest changes are not saved. Free some storage and retry, or copy the text.',
-      closeFailed: 'Your latest changes are not saved yet',
-      reopen: 'Open',
       returnedToDraft: 'A slot is empty, so the piece is a draft again',
       trashed: 'Moved to Trash',
     },
@@ -147,8 +145,6 @@ export const commonCatalog = defineCatalog({
       history: '지난 원고',
       saveFailed:
         '방금 쓴 내용을 저장하지 못했어요. 저장 공간을 비우고 다시 시도하거나 글을 복사해 두세요.',
-      closeFailed: '방금 쓴 내용을 아직 저장하지 못했어요',
-      reopen: '열기',
       returnedToDraft: '빈 칸이 있어서 쓰고 있는 글로 돌려놓았어요',
       trashed: '휴지통으로 옮겼어요',
     },

@@ -3,6 +3,11 @@ import { defineCatalog } from '../define-catalog';
 export const shellCatalog = defineCatalog({
   en: {
     tabs: { write: 'Write', works: 'Works', read: 'Read', drill: 'Drill', growth: 'Growth' },
+    unsavedPiece: {
+      message:
+        'A piece has changes that are not saved. Free some storage or copy it before you quit the app.',
+      open: 'Open',
+    },
     openFailed: {
       title: 'Your writing could not be opened',
       description:
@@ -21,6 +26,11 @@ export const shellCatalog = defineCatalog({
   },
   ko: {
     tabs: { write: '쓰기', works: '서재', read: '읽기', drill: '훈련', growth: '성장' },
+    unsavedPiece: {
+      message:
+        '아직 저장하지 못한 글이 있어요. 앱을 끄기 전에 저장 공간을 비우거나 글을 복사해 두세요.',
+      open: '열기',
+    },
     openFailed: {
       title: '원고를 열지 못했어요',
       description:

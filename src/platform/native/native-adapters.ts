@@ -15,6 +15,7 @@ import { nativeHaptics } from './native-haptics';
 import { nativeNetwork } from './native-network';
 import { nativeReminders } from './native-reminders';
 import { nativeSharing } from './native-sharing';
+import { nativeSystemUi } from './native-system-ui';
 
 /** Call it once per process: the billing adapter attaches listeners that are never removed. */
 export function createNativeAdapters(literature: LiteratureSource): PlatformAdapters {
@@ -36,6 +37,7 @@ export function createNativeAdapters(literature: LiteratureSource): PlatformAdap
     network: nativeNetwork,
     reminders: nativeReminders,
     sharing: nativeSharing,
+    systemUi: nativeSystemUi,
     generateId: randomUUID,
     getDeviceLanguageCode: () => getLocales()[0].languageCode ?? 'en',
     openUrl: (url) => Linking.openURL(url),

@@ -1,3 +1,5 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
 import type { ServiceContext } from '../service-context';
 import { type CloseOutcome, closePiece } from './close-piece';
 import { loadPieceSession, type PieceSession } from './piece-session';
@@ -10,6 +12,8 @@ export interface PieceSessionRegistry {
    * the session stays registered with its unsaved text.
    */
   release(session: PieceSession): Promise<CloseOutcome>;
+  /** The sessions that no screen holds and whose save has failed. */
+  unsavedSessions: StoreApi<readonly PieceSession[]>;
   /** Saves every session. Rejects when a save fails. */
   flushAll(): Promise<void>;
   /** Drops every session together with its unsaved text. */
@@ -28,20 +32,33 @@ function isInUse({ session, referenceCount }: RegistryEntry): boolean {
 
 export function createPieceSessionRegistry(context: ServiceContext): PieceSessionRegistry {
   const entries = new Map<string, RegistryEntry>();
+  const unsavedSessions = createStore<readonly PieceSession[]>(() => []);
+
+  function refreshUnsavedSessions(): void {
+    const sessions = Array.from(entries.values())
+      .filter((entry) => entry.referenceCount === 0 && isInUse(entry))
+      .map((entry) => entry.session);
+    unsavedSessions.setState(sessions, true);
+  }
 
   function retainSession(pieceId: string): PieceSession | null {
     const entry = entries.get(pieceId);
     if (!entry || !isInUse(entry)) return null;
     entry.referenceCount += 1;
+    refreshUnsavedSessions();
     return entry.session;
   }
 
   function registerSession(session: PieceSession): PieceSession {
     entries.set(session.piece.id, { session, referenceCount: 1 });
+    session.store.subscribe(({ saveStatus }, previous) => {
+      if (saveStatus !== previous.saveStatus) refreshUnsavedSessions();
+    });
     return session;
   }
 
   return {
+    unsavedSessions,
     async acquire(pieceId) {
       const openSession = retainSession(pieceId);
       if (openSession) return openSession;
@@ -58,6 +75,7 @@ export function createPieceSessionRegistry(context: ServiceContext): PieceSessio
         await session.flush();
       } finally {
         entry.referenceCount -= 1;
+        refreshUnsavedSessions();
       }
       if (isInUse(entry)) return 'unchanged';
       entries.delete(pieceId);
@@ -69,6 +87,7 @@ export function createPieceSessionRegistry(context: ServiceContext): PieceSessio
     discardAll() {
       entries.forEach(({ session }) => session.cancelPendingSave());
       entries.clear();
+      refreshUnsavedSessions();
     },
   };
 }
