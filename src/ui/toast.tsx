@@ -4,6 +4,7 @@ import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { STACK_HEADER_HEIGHT } from './stack-header';
 import { Text } from './text';
 import { MOTION_DURATION_MS, RADII, SCREEN_MARGIN, SHADOWS } from './theme';
 import { createThemedStyles } from './theme-context';
@@ -20,6 +21,8 @@ export interface Toast {
   message: string;
   /** Uses the muted success colors, for news that the user did not ask for. */
   isQuiet?: boolean;
+  /** `top` is below the header, which leaves an open sheet uncovered. */
+  placement?: 'top' | 'bottom';
   action?: { label: string; onPress: () => void };
 }
 
@@ -59,15 +62,17 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
 }
 
 function ToastView({
-  toast: { message, isQuiet = false, action },
+  toast: { message, isQuiet = false, placement = 'bottom', action },
   onDismiss,
 }: {
   toast: Toast;
   onDismiss: () => void;
 }): ReactNode {
   const styles = useStyles();
-  const { bottom } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
   const textColor = isQuiet ? 'textPrimary' : 'background';
+  const position =
+    placement === 'top' ? { top: top + STACK_HEADER_HEIGHT } : { bottom: bottom + BOTTOM_OFFSET };
 
   function runAction(): void {
     onDismiss();
@@ -76,8 +81,9 @@ function ToastView({
 
   return (
     <KeyboardStickyView
+      enabled={placement === 'bottom'}
       offset={{ opened: bottom + BOTTOM_OFFSET - KEYBOARD_OFFSET }}
-      style={[styles.layer, { bottom: bottom + BOTTOM_OFFSET }]}
+      style={[styles.layer, position]}
     >
       <Animated.View
         entering={FadeInDown.duration(MOTION_DURATION_MS)}
@@ -104,6 +110,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     left: SCREEN_MARGIN,
     right: SCREEN_MARGIN,
     alignItems: 'center',
+    pointerEvents: 'box-none',
   },
   toast: {
     flexDirection: 'row',

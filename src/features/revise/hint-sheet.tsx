@@ -5,7 +5,7 @@ import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import type { Hint } from '@/domain/revise/hint';
+import { getHintId, type Hint } from '@/domain/revise/hint';
 import { getDrillSessionRoute } from '@/providers/routes';
 import { Button } from '@/ui/button';
 import { Icon } from '@/ui/icon';
@@ -28,6 +28,8 @@ interface HintSheetProps {
   isModal: boolean;
   hasOtherHints: boolean;
   onMove: (step: 1 | -1) => void;
+  /** Receives the chosen action, which removes the hint. */
+  onResolve: (removeHint: () => void) => void;
   onEdit: () => void;
   onClose: () => void;
   onHeightChange: (height: number) => void;
@@ -39,6 +41,7 @@ export function HintSheet({
   isModal,
   hasOtherHints,
   onMove,
+  onResolve,
   onEdit,
   onClose,
   onHeightChange,
@@ -62,7 +65,7 @@ export function HintSheet({
         <Button
           variant="secondary"
           label={t('revise.hint.dismiss')}
-          onPress={() => closeAndRun(() => actions.dismissHint(hint))}
+          onPress={() => onResolve(() => actions.dismissHint(hint))}
           style={styles.fill}
         />
         <Button
@@ -73,7 +76,7 @@ export function HintSheet({
       </View>
       <View style={styles.links}>
         <Touchable
-          onPress={() => closeAndRun(() => actions.disableRule(rule.id))}
+          onPress={() => onResolve(() => actions.disableRule(rule.id))}
           style={styles.link}
         >
           <Text variant="caption" color="textSecondary" align="center" style={styles.linkLabel}>
@@ -96,6 +99,7 @@ export function HintSheet({
   return (
     <SheetComponent
       height={SHEET_HEIGHT * Math.max(fontScale, 1)}
+      contentKey={getHintId(hint)}
       footer={footer}
       onClose={onClose}
       onHeightChange={onHeightChange}
@@ -127,7 +131,7 @@ export function HintSheet({
       <View style={styles.body}>
         <ReplacementButton
           hint={hint}
-          onReplace={(replacement) => closeAndRun(() => actions.replaceText(hint, replacement))}
+          onReplace={(replacement) => onResolve(() => actions.replaceText(hint, replacement))}
         />
         <HintDetails hint={hint} />
       </View>

@@ -7,6 +7,7 @@ import type { Paragraph } from '@/domain/revise/paragraph';
 import type { StyleCategory } from '@/domain/style/style-category';
 import { SaveFailureNotice } from '@/providers/save-failure-notice';
 import type { PieceSession } from '@/services/pieces/piece-session';
+import { useDoubleTapGuard } from '@/ui/use-double-tap-guard';
 
 import { CategoryFilter } from './category-filter';
 import { EditBar } from './edit-bar';
@@ -16,6 +17,7 @@ import { NoTextState } from './no-text-state';
 import { ParagraphList } from './paragraph-list';
 import { ReviewBar } from './review-bar';
 import { ReviseHeader } from './revise-header';
+import { useDismissals } from './use-dismissals';
 import { useHintActions } from './use-hint-actions';
 import { useHintSelection } from './use-hint-selection';
 import { useParagraphEditor } from './use-paragraph-editor';
@@ -23,13 +25,15 @@ import { usePieceChecker } from './use-piece-checker';
 
 interface PieceReviserProps {
   session: PieceSession;
-  dismissals: readonly FlagDismissal[];
+  storedDismissals: readonly FlagDismissal[];
 }
 
-export function PieceReviser({ session, dismissals }: PieceReviserProps): ReactNode {
+export function PieceReviser({ session, storedDismissals }: PieceReviserProps): ReactNode {
   const checkPiece = usePieceChecker();
   const editor = useParagraphEditor(session);
-  const actions = useHintActions(session);
+  const { dismissals, setDismissed } = useDismissals(session.piece.id, storedDismissals);
+  const actions = useHintActions(session, setDismissed);
+  const tapGuard = useDoubleTapGuard();
   const [category, setCategory] = useState<StyleCategory | null>(null);
   const [isListOpen, setIsListOpen] = useState(false);
   const [sheetHeight, setSheetHeight] = useState(0);
@@ -46,6 +50,14 @@ export function PieceReviser({ session, dismissals }: PieceReviserProps): ReactN
     editor.stopEdit();
   }
 
+  function resolveHint(removeHint: () => void): void {
+    tapGuard.runAction(() => {
+      if (isListOpen) selection.clearSelection();
+      else selection.advanceOnRemoval();
+      removeHint();
+    });
+  }
+
   function editHint(hint: Hint): void {
     setIsListOpen(false);
     editor.startEdit(hint.paragraph, getCaretIndex(hint));
@@ -53,7 +65,7 @@ export function PieceReviser({ session, dismissals }: PieceReviserProps): ReactN
 
   function handleTextPress(paragraph: Paragraph, caretIndex: number): void {
     if (selectedHint) selection.clearSelection();
-    else editor.startEdit(paragraph, caretIndex);
+    else if (!tapGuard.isLocked) editor.startEdit(paragraph, caretIndex);
   }
 
   function toggleList(): void {
@@ -93,6 +105,7 @@ export function PieceReviser({ session, dismissals }: PieceReviserProps): ReactN
           {hasText && !editor.edit && !selectedHint && (
             <ReviewBar
               hasHints={activeHints.length > 0}
+              ignoresPresses={tapGuard.isLocked}
               isFiltered={category !== null}
               onReview={selection.resumeSelection}
               onClearFilter={() => setCategory(null)}
@@ -103,7 +116,7 @@ export function PieceReviser({ session, dismissals }: PieceReviserProps): ReactN
           <HintList
             hintsByStatus={{ active: activeHints, dismissed: dismissedHints }}
             onSelect={selection.selectHint}
-            onRestore={actions.restoreHint}
+            onRestore={(hint) => tapGuard.runAction(() => setDismissed(hint, false))}
             onClose={toggleList}
           />
         )}
@@ -115,6 +128,7 @@ export function PieceReviser({ session, dismissals }: PieceReviserProps): ReactN
           isModal={isListOpen}
           hasOtherHints={activeHints.length > 1}
           onMove={selection.moveSelection}
+          onResolve={resolveHint}
           onEdit={() => editHint(selectedHint)}
           onClose={selection.clearSelection}
           onHeightChange={setSheetHeight}

@@ -15,6 +15,8 @@ interface ReviewBarProps {
   /** Whether the text shows a hint, after the category filter. */
   hasHints: boolean;
   isFiltered: boolean;
+  /** The bar replaces the hint sheet, so it must not receive the second tap of a double tap. */
+  ignoresPresses: boolean;
   onReview: () => void;
   onClearFilter: () => void;
 }
@@ -23,16 +25,17 @@ interface ReviewBarProps {
 export function ReviewBar({
   hasHints,
   isFiltered,
+  ignoresPresses,
   onReview,
   onClearFilter,
 }: ReviewBarProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const padding = useContentPadding(10);
+  const barStyle = [styles.bar, useContentPadding(10), ignoresPresses && styles.inert];
 
   if (!hasHints && !isFiltered) {
     return (
-      <View style={[styles.bar, styles.noHints, padding]}>
+      <View style={[barStyle, styles.noHints]}>
         <View style={styles.titleRow}>
           <Icon icon={CircleCheck} color="success" />
           <Text
@@ -57,7 +60,7 @@ export function ReviewBar({
     );
   }
   return (
-    <View style={[styles.bar, styles.row, padding]}>
+    <View style={[barStyle, styles.row]}>
       <Text
         variant="caption"
         color="textSecondary"
@@ -78,6 +81,7 @@ export function ReviewBar({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   bar: { borderTopWidth: 1, borderColor: colors.border, backgroundColor: colors.surface },
+  inert: { pointerEvents: 'none' },
   row: { flexDirection: 'row', alignItems: 'center', gap: 16, paddingTop: 10 },
   noHints: { gap: 6, paddingTop: 16 },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: 8 },

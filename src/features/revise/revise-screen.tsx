@@ -25,7 +25,7 @@ export function ReviseScreen(): ReactNode {
       <QueryContent query={sessionQuery}>
         {(session) => (
           <QueryContent query={dismissalsQuery}>
-            {(dismissals) => <PieceReviser session={session} dismissals={dismissals} />}
+            {(dismissals) => <PieceReviser session={session} storedDismissals={dismissals} />}
           </QueryContent>
         )}
       </QueryContent>

@@ -11,34 +11,33 @@ import {
   undoSlotChange,
 } from '@/services/revise/replace-in-paragraph';
 import { setRuleEnabled } from '@/services/revise/set-rule-enabled';
-import { deleteFlagDismissal, insertFlagDismissal } from '@/storage/flag-dismissal-repository';
 import { useShowToast } from '@/ui/toast';
+
+import type { Dismissals } from './use-dismissals';
 
 export interface HintActions {
   dismissHint(hint: Hint): void;
-  restoreHint(hint: Hint): void;
   disableRule(ruleId: string): void;
   replaceText(hint: Hint, replacement: Replacement): void;
 }
 
 /** Each action that removes a hint offers Undo. */
-export function useHintActions(session: PieceSession): HintActions {
+export function useHintActions(
+  session: PieceSession,
+  setDismissed: Dismissals['setDismissed'],
+): HintActions {
   const { t } = useTranslation();
   const services = useServices();
   const showToast = useShowToast();
-  const pieceId = session.piece.id;
 
   function offerUndo(message: string, onPress: () => void): void {
-    showToast({ message, action: { label: t('common.undo'), onPress } });
+    showToast({ message, placement: 'top', action: { label: t('common.undo'), onPress } });
   }
 
-  const restoreAction = useAction((hint: Hint) =>
-    services.database.write((connection) => deleteFlagDismissal(connection, pieceId, hint)),
-  );
-  const dismissAction = useAction(async (hint: Hint) => {
-    await services.database.write((connection) => insertFlagDismissal(connection, pieceId, hint));
-    offerUndo(t('revise.hint.dismissed'), () => restoreAction.run(hint));
-  });
+  function dismissHint(hint: Hint): void {
+    setDismissed(hint, true);
+    offerUndo(t('revise.hint.dismissed'), () => setDismissed(hint, false));
+  }
 
   const enableRuleAction = useAction((ruleId: string) =>
     setRuleEnabled(services, { ruleId, isEnabled: true }),
@@ -57,10 +56,5 @@ export function useHintActions(session: PieceSession): HintActions {
     if (change) offerUndo(t('revise.hint.replaced'), () => undoChangeAction.run(change));
   }
 
-  return {
-    dismissHint: dismissAction.run,
-    restoreHint: restoreAction.run,
-    disableRule: disableRuleAction.run,
-    replaceText,
-  };
+  return { dismissHint, disableRule: disableRuleAction.run, replaceText };
 }
