@@ -1,6 +1,6 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { type LayoutChangeEvent, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -37,6 +37,16 @@ export function Dialog({
   const { t } = useTranslation();
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
+  const scrollViewRef = useRef<ScrollView>(null);
+  const viewportHeightRef = useRef(0);
+
+  /** The keyboard shrinks the dialog, and iOS does not scroll to an input at its end. */
+  function revealEndOnShrink({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    if (layout.height < viewportHeightRef.current)
+      scrollViewRef.current?.scrollToEnd({ animated: false });
+    viewportHeightRef.current = layout.height;
+  }
+
   return (
     <Overlay onClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={styles.layer}>
@@ -45,6 +55,8 @@ export function Dialog({
           style={[styles.dialog, { marginTop: top + 8, marginBottom: bottom + 8 }]}
         >
           <ScrollView
+            ref={scrollViewRef}
+            onLayout={revealEndOnShrink}
             alwaysBounceVertical={false}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}
