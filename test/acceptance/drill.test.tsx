@@ -1,8 +1,8 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { getDrillLesson } from '@/catalog/drill-lessons';
-import { DOUBLE_TAP_WINDOW_MS } from '@/features/drill/step-footer';
 import { drillAttempts } from '@/storage/schema';
+import { DOUBLE_TAP_INTERVAL_MS } from '@/ui/use-double-tap-guard';
 
 import { SLOW_COMMIT_MS } from '../fakes/fake-disk';
 import { getCurrentDrill, pressStepButton, submitDrillAnswer } from '../support/drill-actions';
@@ -81,7 +81,7 @@ test('shows the result before the write commits', async () => {
 
 test('records one attempt for a double tap on Submit', async () => {
   const { services } = await openFirstDrill();
-  await advanceTime(DOUBLE_TAP_WINDOW_MS);
+  await advanceTime(DOUBLE_TAP_INTERVAL_MS);
   const submitButton = screen.getByRole('button', { name: 'Submit' });
 
   act(() => {

@@ -1,7 +1,7 @@
 import { screen } from 'expo-router/testing-library';
 
 import { getDrills } from '@/catalog/drills';
-import { DOUBLE_TAP_WINDOW_MS } from '@/features/drill/step-footer';
+import { DOUBLE_TAP_INTERVAL_MS } from '@/ui/use-double-tap-guard';
 
 import { advanceTime, pressButton, typeText } from './render-app';
 
@@ -15,7 +15,7 @@ export function getCurrentDrill() {
 
 /** Presses a button of a session's footer, once the footer accepts touches. */
 export async function pressStepButton(name: string) {
-  await advanceTime(DOUBLE_TAP_WINDOW_MS);
+  await advanceTime(DOUBLE_TAP_INTERVAL_MS);
   await pressButton(name);
 }
 

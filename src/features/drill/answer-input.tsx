@@ -24,18 +24,13 @@ export function AnswerInput({
   const styles = useStyles();
   const inputRef = useRef<TextInputHandle>(null);
   // On a first try the keyboard stays closed, so that the learner can read the whole source.
-  const [{ resetCount, defaultValue, autoFocus }, setInputProps] = useState({
-    resetCount: 0,
-    defaultValue: answer,
-    autoFocus: grade !== null,
-  });
+  const [autoFocus, setAutoFocus] = useState(grade !== null);
+  const [resetCount, setResetCount] = useState(0);
 
+  /** Remounts the input, which also discards a syllable that is being composed. */
   function resetAnswer(): void {
-    setInputProps({
-      resetCount: resetCount + 1,
-      defaultValue: drill.source,
-      autoFocus: inputRef.current?.isFocused() ?? false,
-    });
+    setAutoFocus(inputRef.current?.isFocused() ?? false);
+    setResetCount(resetCount + 1);
     onChangeAnswer(drill.source);
   }
 
@@ -60,7 +55,7 @@ export function AnswerInput({
         multiline
         scrollEnabled={false}
         autoFocus={autoFocus}
-        defaultValue={defaultValue}
+        defaultValue={answer}
         onChangeText={onChangeAnswer}
         style={styles.input}
       />

@@ -7,7 +7,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { findAnswerError } from '@/domain/drills/find-answer-error';
 import { MAX_ANSWER_LENGTH } from '@/domain/drills/grade-answer';
 import type { DrillStep } from '@/domain/drills/session-state';
-import { Button } from '@/ui/button';
 import { Dialog } from '@/ui/dialog';
 import { Notice } from '@/ui/notice';
 import { SCREEN_MARGIN } from '@/ui/theme';
@@ -55,12 +54,13 @@ export function AnswerStep({ step, onChangeAnswer, onSkip, onSubmit }: AnswerSte
         contentContainerStyle={styles.content}
       >
         <DrillPrompt drill={drill} />
-        <AnswerInput step={step} onChangeAnswer={onChangeAnswer} />
+        {/* Above the input, where the keyboard does not cover them. */}
         {grade && !grade.passed && (
           <CheckList
             checks={describeChecks(t, grade.checkResults).filter(({ passed }) => !passed)}
           />
         )}
+        <AnswerInput step={step} onChangeAnswer={onChangeAnswer} />
       </KeyboardAwareScrollView>
       <KeyboardStickyView
         offset={{ opened: bottom }}
@@ -77,19 +77,17 @@ export function AnswerStep({ step, onChangeAnswer, onSkip, onSubmit }: AnswerSte
             <AnswerLimits drill={drill} answer={answer} />
           )}
         </View>
-        <StepFooter>
-          <Button
-            variant="secondary"
-            label={t('drill.answer.skip')}
-            onPress={hasEdits ? () => setIsSkipDialogOpen(true) : onSkip}
-          />
-          <Button
-            label={t('drill.answer.submit')}
-            disabled={answerError !== null}
-            onPress={submitOnce}
-            style={styles.mainButton}
-          />
-        </StepFooter>
+        <StepFooter
+          primaryAction={{
+            label: t('drill.answer.submit'),
+            disabled: answerError !== null,
+            onPress: submitOnce,
+          }}
+          secondaryAction={{
+            label: t('drill.answer.skip'),
+            onPress: hasEdits ? () => setIsSkipDialogOpen(true) : onSkip,
+          }}
+        />
       </KeyboardStickyView>
       {isSkipDialogOpen && (
         <Dialog
@@ -108,5 +106,4 @@ const useStyles = createThemedStyles(({ colors }) => ({
   content: { gap: 20, paddingHorizontal: SCREEN_MARGIN, paddingBottom: 16 },
   bar: { backgroundColor: colors.background },
   status: { paddingHorizontal: SCREEN_MARGIN, paddingTop: 8 },
-  mainButton: { flexGrow: 1 },
 }));

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import type { DrillTechnique } from '@/domain/drills/drill-technique';
-import { Button } from '@/ui/button';
 import { Text } from '@/ui/text';
 import { SCREEN_MARGIN } from '@/ui/theme';
 
@@ -28,9 +27,7 @@ export function LessonStep({ technique, onStart }: LessonStepProps): ReactNode {
         </Text>
         <LessonContent technique={technique} cardVariant="outlined" />
       </ScrollView>
-      <StepFooter>
-        <Button label={t('drill.lesson.start')} onPress={onStart} style={styles.mainButton} />
-      </StepFooter>
+      <StepFooter primaryAction={{ label: t('drill.lesson.start'), onPress: onStart }} />
     </>
   );
 }
@@ -38,5 +35,4 @@ export function LessonStep({ technique, onStart }: LessonStepProps): ReactNode {
 const styles = StyleSheet.create({
   content: { paddingHorizontal: SCREEN_MARGIN, paddingVertical: 13 },
   title: { marginTop: 6, marginBottom: 10 },
-  mainButton: { flexGrow: 1 },
 });

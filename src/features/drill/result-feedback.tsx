@@ -33,11 +33,13 @@ export function ResultFeedback({ drill, grade }: { drill: Drill; grade: Grade })
         <Text variant="captionStrong" color="textSecondary" style={styles.alternativesLabel}>
           {t('drill.result.otherAnswers')}
         </Text>
-        {drill.alternativeAnswers.map((answer) => (
-          <Text key={answer} variant="excerpt">
-            {answer}
-          </Text>
-        ))}
+        <View style={styles.alternatives}>
+          {drill.alternativeAnswers.map((answer) => (
+            <Text key={answer} variant="excerpt">
+              {answer}
+            </Text>
+          ))}
+        </View>
       </Card>
     </View>
   );
@@ -74,5 +76,6 @@ const styles = StyleSheet.create({
   badge: { padding: 7, borderRadius: RADII.pill },
   message: { flex: 1 },
   answers: { gap: 4 },
+  alternatives: { gap: 10 },
   alternativesLabel: { marginTop: 12 },
 });

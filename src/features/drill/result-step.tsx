@@ -1,11 +1,10 @@
 import { type ReactNode, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type LayoutChangeEvent, ScrollView, useWindowDimensions, View } from 'react-native';
+import { type LayoutChangeEvent, ScrollView, View } from 'react-native';
 
 import { diffAnswer } from '@/domain/drills/diff-answer';
 import type { Drill } from '@/domain/drills/drill';
 import type { Grade } from '@/domain/drills/grade-answer';
-import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { DiffText } from '@/ui/diff-text';
 import { Text } from '@/ui/text';
@@ -16,8 +15,8 @@ import { DrillPrompt } from './drill-prompt';
 import { ResultFeedback } from './result-feedback';
 import { StepFooter } from './step-footer';
 
-/** The view scrolls until at most this share of the window's height precedes the feedback. */
-const MAX_FEEDBACK_OFFSET_RATIO = 0.42;
+/** The view scrolls toward the end of the feedback, but keeps this much of the answer above it. */
+const MIN_VISIBLE_ANSWER_HEIGHT = 104;
 
 interface ResultStepProps {
   drill: Drill;
@@ -36,13 +35,12 @@ export function ResultStep({
 }: ResultStepProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const windowHeight = useWindowDimensions().height;
   const scrollViewRef = useRef<ScrollView>(null);
   const tryAgainAction = { label: t('drill.result.tryAgain'), onPress: onTryAgain };
   const nextAction = { label: t('drill.result.next'), onPress: onNext };
 
   function revealFeedback({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-    const offset = layout.y - windowHeight * MAX_FEEDBACK_OFFSET_RATIO;
+    const offset = layout.y - MIN_VISIBLE_ANSWER_HEIGHT;
     scrollViewRef.current?.scrollTo({ y: Math.max(0, offset), animated: false });
   }
 
@@ -62,14 +60,11 @@ export function ResultStep({
           <ResultFeedback drill={drill} grade={grade} />
         </View>
       </ScrollView>
-      <StepFooter style={styles.footer}>
-        <Button
-          variant="secondary"
-          {...(grade.passed ? tryAgainAction : nextAction)}
-          style={styles.secondaryButton}
-        />
-        <Button {...(grade.passed ? nextAction : tryAgainAction)} style={styles.mainButton} />
-      </StepFooter>
+      <StepFooter
+        primaryAction={grade.passed ? nextAction : tryAgainAction}
+        secondaryAction={grade.passed ? tryAgainAction : nextAction}
+        style={styles.footer}
+      />
     </>
   );
 }
@@ -87,6 +82,4 @@ const useStyles = createThemedStyles(({ colors }) => ({
     boxShadow: SHADOWS.sheet,
   },
   footer: { backgroundColor: colors.surface },
-  secondaryButton: { minWidth: 88 },
-  mainButton: { flexGrow: 1 },
 }));

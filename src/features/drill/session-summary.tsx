@@ -6,7 +6,6 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
 import type { DrillResult } from '@/domain/drills/session-state';
-import { Button } from '@/ui/button';
 import { Icon } from '@/ui/icon';
 import { ManuscriptGrid } from '@/ui/manuscript-grid';
 import { navigateBack } from '@/ui/navigate-back';
@@ -44,12 +43,20 @@ export function SessionSummary({ results, onContinue }: SessionSummaryProps): Re
         </View>
       </ScrollView>
       <AdSlot />
-      <StepFooter>
-        <Button variant="secondary" label={t('drill.summary.continue')} onPress={onContinue} />
-        <Button label={t('common.done')} onPress={navigateBack} style={styles.mainButton} />
-      </StepFooter>
+      <StepFooter
+        primaryAction={{ label: t('common.done'), onPress: navigateBack }}
+        secondaryAction={{ label: t('drill.summary.continue'), onPress: onContinue }}
+      />
     </>
   );
+}
+
+function getHeadingVariant(
+  passedCount: number,
+  drillCount: number,
+): 'allPassed' | 'somePassed' | 'nonePassed' {
+  if (passedCount === drillCount) return 'allPassed';
+  return passedCount > 0 ? 'somePassed' : 'nonePassed';
 }
 
 function SummaryHeading({ results }: { results: readonly DrillResult[] }): ReactNode {
@@ -57,18 +64,17 @@ function SummaryHeading({ results }: { results: readonly DrillResult[] }): React
   const styles = useStyles();
   const drillCount = results.length;
   const passedCount = results.filter(({ outcome }) => outcome === 'passed').length;
-  const hasPassedAll = passedCount === drillCount;
-  const gridText = t(`drill.summary.${hasPassedAll ? 'allPassedGridText' : 'gridText'}`);
-  const titleKey = passedCount === 0 ? 'nonePassedTitle' : 'title';
+  const variant = getHeadingVariant(passedCount, drillCount);
+  const gridText = t(`drill.summary.${variant}.gridText`);
 
   return (
     <View style={styles.heading}>
       <ManuscriptGrid text={gridText} cellCount={gridText.length} />
       <Text role="heading" variant="title" align="center" style={styles.title}>
-        {t(`drill.summary.${titleKey}`, { passedCount, drillCount })}
+        {t(`drill.summary.${variant}.title`, { passedCount, drillCount })}
       </Text>
       <Text color="textSecondary" align="center">
-        {t(`drill.summary.${hasPassedAll ? 'allPassedDescription' : 'description'}`)}
+        {t(`drill.summary.${variant}.description`)}
       </Text>
     </View>
   );
@@ -117,5 +123,4 @@ const useStyles = createThemedStyles(({ colors }) => ({
   divider: { borderTopWidth: 1, borderColor: colors.border },
   icon: { paddingTop: 4 },
   rowText: { flex: 1 },
-  mainButton: { flexGrow: 1 },
 }));

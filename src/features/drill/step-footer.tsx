@@ -1,20 +1,32 @@
 import { type ReactNode, useEffect, useState } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
+import { Button } from '@/ui/button';
 import { useContentPadding } from '@/ui/use-content-padding';
+import { DOUBLE_TAP_INTERVAL_MS } from '@/ui/use-double-tap-guard';
 
-export const DOUBLE_TAP_WINDOW_MS = 350;
+interface StepAction {
+  label: string;
+  disabled?: boolean;
+  onPress: () => void;
+}
+
+interface StepFooterProps {
+  primaryAction: StepAction;
+  secondaryAction?: StepAction;
+  style?: StyleProp<ViewStyle>;
+}
 
 /**
- * The row of buttons below a step. It ignores touches for `DOUBLE_TAP_WINDOW_MS`, because it
- * replaces the previous step's buttons: a double tap on Submit would otherwise press Next.
+ * The buttons below a step. They ignore touches for `DOUBLE_TAP_INTERVAL_MS`, because they
+ * replace the previous step's buttons: a double tap on Submit would otherwise press Next.
  */
-export function StepFooter({ style, ...props }: ViewProps): ReactNode {
+export function StepFooter({ primaryAction, secondaryAction, style }: StepFooterProps): ReactNode {
   const contentPadding = useContentPadding(12);
   const [isInteractive, setIsInteractive] = useState(false);
 
   useEffect(() => {
-    const timer = setTimeout(() => setIsInteractive(true), DOUBLE_TAP_WINDOW_MS);
+    const timer = setTimeout(() => setIsInteractive(true), DOUBLE_TAP_INTERVAL_MS);
     return () => clearTimeout(timer);
   }, []);
 
@@ -22,11 +34,18 @@ export function StepFooter({ style, ...props }: ViewProps): ReactNode {
     <View
       pointerEvents={isInteractive ? 'auto' : 'none'}
       style={[styles.footer, contentPadding, style]}
-      {...props}
-    />
+    >
+      {secondaryAction && (
+        <Button variant="secondary" {...secondaryAction} style={styles.secondaryButton} />
+      )}
+      <Button {...primaryAction} style={styles.primaryButton} />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   footer: { flexDirection: 'row', flexWrap: 'wrap', gap: 8, paddingTop: 12 },
+  // The primary button takes the free space of a shared row. After a wrap, each fills its own.
+  primaryButton: { flexGrow: 12 },
+  secondaryButton: { flexGrow: 1 },
 });
