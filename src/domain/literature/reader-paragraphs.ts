@@ -22,10 +22,6 @@ export function isAnnotation(mark: TextMark): mark is Annotation {
   return 'technique' in mark;
 }
 
-export function getMarkExplanation(mark: TextMark): string {
-  return isAnnotation(mark) ? mark.note : mark.meaning;
-}
-
 export function splitReaderParagraphs({
   body,
   slotStarts,

@@ -2,7 +2,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import type { Annotation, LiteraryText } from '@/domain/literature/literary-text';
 import { findOverlappingMarks, quoteSpan } from '@/domain/literature/reader-paragraphs';
@@ -29,6 +29,15 @@ export function AnnotationDetails({
   const nextAnnotation = text.annotations[index + 1];
   const glosses = findOverlappingMarks(text.glosses, annotation);
 
+  /** Also announces `target`, because a screen reader's focus stays on the pressed button. */
+  function selectAnnotation(target: Annotation): void {
+    const technique = t(`common.literaryTechnique.${target.technique}`);
+    onSelect(target);
+    AccessibilityInfo.announceForAccessibility(
+      `${technique}, ${quoteSpan(text.body, target)}, ${target.note}`,
+    );
+  }
+
   return (
     <>
       <View style={styles.header}>
@@ -39,7 +48,7 @@ export function AnnotationDetails({
           icon={ChevronLeft}
           label={t('read.reader.previousNote')}
           disabled={!previousAnnotation}
-          onPress={() => previousAnnotation && onSelect(previousAnnotation)}
+          onPress={() => previousAnnotation && selectAnnotation(previousAnnotation)}
         />
         <Text
           aria-label={t('read.reader.notePosition', { noteNumber: index + 1, noteCount })}
@@ -52,7 +61,7 @@ export function AnnotationDetails({
           icon={ChevronRight}
           label={t('read.reader.nextNote')}
           disabled={!nextAnnotation}
-          onPress={() => nextAnnotation && onSelect(nextAnnotation)}
+          onPress={() => nextAnnotation && selectAnnotation(nextAnnotation)}
         />
       </View>
       <View style={styles.note}>

@@ -2,12 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { LiteraryText } from '@/domain/literature/literary-text';
-import {
-  getMarkExplanation,
-  isAnnotation,
-  quoteSpan,
-  type TextMark,
-} from '@/domain/literature/reader-paragraphs';
+import { isAnnotation, quoteSpan, type TextMark } from '@/domain/literature/reader-paragraphs';
 import { SegmentedControl } from '@/ui/segmented-control';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
@@ -51,7 +46,7 @@ export function MarkListSheet({ text, onSelectMark, onClose }: MarkListSheetProp
           <Text variant="heading" scale={0.9}>
             {quoteSpan(text.body, mark)}
           </Text>
-          <Text color="textSecondary">{getMarkExplanation(mark)}</Text>
+          <Text color="textSecondary">{isAnnotation(mark) ? mark.note : mark.meaning}</Text>
         </Touchable>
       ))}
     </Sheet>

@@ -1,15 +1,10 @@
 import PenLine from 'lucide-react-native/icons/pen-line';
-import { type ReactNode, useEffect } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Annotation, Gloss, LiteraryText } from '@/domain/literature/literary-text';
-import {
-  getMarkExplanation,
-  isAnnotation,
-  quoteSpan,
-  type TextMark,
-} from '@/domain/literature/reader-paragraphs';
+import { isAnnotation, quoteSpan, type TextMark } from '@/domain/literature/reader-paragraphs';
 import { useStartDraft } from '@/providers/use-start-draft';
 import { Button } from '@/ui/button';
 import { InlineSheet } from '@/ui/sheet';
@@ -26,21 +21,17 @@ interface MarkSheetProps {
 }
 
 export function MarkSheet({ text, mark, onSelectMark, ...sheetProps }: MarkSheetProps): ReactNode {
-  // The sheet does not take the screen reader's focus, and iOS has no live regions.
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(getMarkExplanation(mark));
-  }, [mark]);
-
-  if (!isAnnotation(mark)) {
-    return (
-      <InlineSheet {...sheetProps}>
-        <GlossDetails text={text} gloss={mark} />
-      </InlineSheet>
-    );
-  }
   return (
-    <InlineSheet footer={<TryTechniqueButton text={text} annotation={mark} />} {...sheetProps}>
-      <AnnotationDetails text={text} annotation={mark} onSelect={onSelectMark} />
+    <InlineSheet contentKey={String(mark.start)} {...sheetProps}>
+      {isAnnotation(mark) ? (
+        <View style={styles.annotation}>
+          <AnnotationDetails text={text} annotation={mark} onSelect={onSelectMark} />
+          {/* Not the sheet's footer, which would leave no room for the note at large text sizes. */}
+          <TryTechniqueButton text={text} annotation={mark} />
+        </View>
+      ) : (
+        <GlossDetails text={text} gloss={mark} />
+      )}
     </InlineSheet>
   );
 }
@@ -83,4 +74,4 @@ function TryTechniqueButton({ text, annotation }: TryTechniqueButtonProps): Reac
   );
 }
 
-const styles = StyleSheet.create({ gloss: { gap: 4, paddingBottom: 12 } });
+const styles = StyleSheet.create({ annotation: { gap: 12 }, gloss: { gap: 4, paddingBottom: 12 } });

@@ -48,7 +48,7 @@ export function ParagraphView({
   onSelectMark,
 }: ParagraphViewProps): ReactNode {
   const styles = useStyles();
-  // Android draws every underline solid and in the text color, which a gloss would share with a note.
+  // Android draws every underline solid and in the text color, so a gloss has none there.
   const glossStyle = Platform.OS === 'android' ? styles.tintedGloss : styles.dottedGloss;
   return (
     <View>

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { View } from 'react-native';
 
 import { estimateReadingMinutes } from '@/domain/literature/estimate-reading-minutes';
 import type { LiteraryTechnique } from '@/domain/literature/literary-technique';
@@ -34,13 +34,12 @@ export function TextListItem({ text, isRead, selectedTechnique }: TextListItemPr
       .join(', '),
   ];
 
-  function openReader(): void {
-    Keyboard.dismiss();
-    router.navigate(getReaderRoute(text.id));
-  }
-
   return (
-    <Touchable role="link" onPress={openReader} style={styles.item}>
+    <Touchable
+      role="link"
+      onPress={() => router.navigate(getReaderRoute(text.id))}
+      style={styles.item}
+    >
       <View style={styles.header}>
         <View style={styles.titleAndAuthor}>
           <Text variant="heading">{text.title}</Text>

@@ -57,7 +57,8 @@ export function useReaderScroll(
           positionAtIndex(rowIndex + 1) > topY + MIN_VISIBLE_HEIGHT,
       );
       const overflowHeight = sizeAtIndex(index) - scrollLength;
-      const hiddenHeight = Math.max(0, topY - positionAtIndex(index));
+      // The extra point keeps a restored position, which is rounded to pixels, at its anchor.
+      const hiddenHeight = Math.max(0, topY - positionAtIndex(index) + 1);
       return { index, viewPosition: overflowHeight > 0 ? hiddenHeight / overflowHeight : 0 };
     },
 

@@ -15,7 +15,7 @@ export const readCatalog = defineCatalog({
     reader: {
       progress: 'Reading progress',
       textSize: 'Text size',
-      skeleton: 'Show skeleton',
+      skeleton: 'Skeleton',
       notesAndGlosses: 'Notes and words',
       markList: { annotations: 'Notes {{markCount}}', glosses: 'Words {{markCount}}' },
       introduction: 'What to watch for',
