@@ -28,6 +28,11 @@ export function DeleteAllDialog({ onClose }: { onClose: () => void }): ReactNode
       onConfirm={deleteAllData.mutate}
       onClose={closeUnlessDeleting}
     >
+      {deleteAllData.isError ? (
+        <Notice tone="error" message={t('settings.deleteAll.failed')} />
+      ) : (
+        <Notice tone="info" message={t('settings.deleteAll.kept')} />
+      )}
       <TextField
         label={t('settings.deleteAll.inputLabel', { word })}
         autoComplete="off"
@@ -35,11 +40,6 @@ export function DeleteAllDialog({ onClose }: { onClose: () => void }): ReactNode
         returnKeyType="done"
         onChangeText={setTypedText}
       />
-      {deleteAllData.isError ? (
-        <Notice tone="error" message={t('settings.deleteAll.failed')} />
-      ) : (
-        <Notice tone="info" message={t('settings.deleteAll.kept')} />
-      )}
     </Dialog>
   );
 }

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/ui/icon';
 import { ListRow, type ListRowProps } from '@/ui/list-row';
 import { Text } from '@/ui/text';
+import { MAX_BAR_FONT_SCALE } from '@/ui/theme';
 
 interface DisclosureRowProps extends Omit<ListRowProps, 'accessory'> {
   value?: string;
@@ -15,7 +16,7 @@ export function DisclosureRow({ value, ...props }: DisclosureRowProps): ReactNod
   const accessory = (
     <View style={styles.accessory}>
       {value !== undefined && (
-        <Text variant="label" color="accent" align="right" style={styles.value}>
+        <Text variant="label" color="accent" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
           {value}
         </Text>
       )}
@@ -26,6 +27,5 @@ export function DisclosureRow({ value, ...props }: DisclosureRowProps): ReactNod
 }
 
 const styles = StyleSheet.create({
-  accessory: { flexDirection: 'row', alignItems: 'center', gap: 4, maxWidth: '45%' },
-  value: { flexShrink: 1 },
+  accessory: { flexDirection: 'row', alignItems: 'center', gap: 4 },
 });
