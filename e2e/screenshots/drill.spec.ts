@@ -51,3 +51,18 @@ test('captures progress, a long drill and its errors', async ({ page, preview, t
   await preview.pressButton(t('drill.session.close'));
   await preview.captureScreen('drill-leave-dialog');
 });
+
+test('captures five passed drills offline', async ({ page, preview, t }) => {
+  await preview.open('/drill?network=offline');
+  await preview.captureScreen('drill-home-offline');
+  await preview.pressButton(new RegExp(`^${t('common.drillTechnique.redundancy')},`));
+  await preview.pressButton(t('drill.lesson.start'));
+  for (let index = 0; index < 5; index += 1) {
+    await fillModelAnswer(page);
+    await preview.pressButton(t('drill.answer.submit'));
+    await preview.pressButton(t('drill.result.next'));
+  }
+  await preview.captureScreen('drill-summary-offline');
+  await preview.pressButton(t('common.done'));
+  await preview.captureScreen('drill-home-done');
+});

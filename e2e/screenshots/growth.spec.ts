@@ -9,7 +9,7 @@ test('captures Growth on a fresh install and the first met goal', async ({ page,
   await page.getByRole('textbox').last().fill('비가 왔다.');
   await preview.pressButton(t('common.back'));
   await page.getByRole('alert').waitFor();
-  // The toast would expire before the last of the four captures.
+  // The toast would expire before the second capture.
   await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 1500);
   await preview.captureScreen('growth-goal-met');
 });

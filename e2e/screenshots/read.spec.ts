@@ -31,10 +31,12 @@ test('captures a story and its sheets', async ({ page, preview, t }) => {
   await preview.pressButton(t('read.reader.tryTechnique'));
   await preview.captureScreen('reader-technique-draft');
   await preview.pressButton(t('common.back'));
+  await preview.pressButton(t('common.closeSheet'));
   await preview.pressButton(t('read.reader.textSize'));
+  await preview.captureScreen('reader-text-size');
   await page.getByRole('radio', { name: t('common.textSize.extra-large') }).click();
   await page.getByRole('checkbox', { name: t('read.reader.skeleton') }).click();
-  await preview.captureScreen('reader-text-size');
+  await preview.captureScreen('reader-large-text');
 });
 
 test('captures the credits', async ({ page, preview, t }) => {

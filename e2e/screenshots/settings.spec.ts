@@ -27,8 +27,6 @@ test('captures the goal and the reminder', async ({ page, preview, t }) => {
 test('captures each purchase state', async ({ page, preview, t }) => {
   const buyLabel = new RegExp(`^${t('purchase.buy')}`);
   async function captureState(name: string) {
-    // Scrolls at the smaller viewport, so that the card is visible at both sizes.
-    await page.setViewportSize({ width: 320, height: 568 });
     await scrollToHeading(page, t('purchase.section'));
     await preview.captureScreen(`purchase-${name}`);
   }
@@ -37,13 +35,17 @@ test('captures each purchase state', async ({ page, preview, t }) => {
   await captureState('offer');
   await preview.pressButton(t('purchase.restore'));
   await captureState('not-found');
+  await preview.setStandInState('network', 'offline');
+  await preview.pressButton(t('purchase.restore'));
+  await captureState('offline');
+  await preview.setStandInState('network', 'online');
   for (const storeState of ['failing', 'unavailable']) {
     await preview.setStandInState('store', storeState);
     await preview.pressButton(buyLabel);
     await captureState(`store-${storeState}`);
   }
   await preview.setStandInState('store', 'working');
-  for (const paymentResult of ['refused', 'pending']) {
+  for (const paymentResult of ['refused', 'cancelled', 'pending']) {
     await preview.setStandInState('payment', paymentResult);
     await preview.pressButton(buyLabel);
     await captureState(paymentResult);
