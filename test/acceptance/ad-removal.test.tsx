@@ -41,7 +41,7 @@ test.each([
   [{ paymentResult: 'refused' }, 'The store declined the payment'],
   [{ storeState: 'failing' }, UNREACHABLE_MESSAGE],
   [{ storeState: 'unavailable' }, 'Purchases are not available'],
-])('answers a purchase in the state %j with "%s"', async (billingState, expectedMessage) => {
+])('maps a purchase in the state %j to the message "%s"', async (billingState, expectedMessage) => {
   await renderSettings(billingState);
 
   await pressButton(BUY_LABEL);
@@ -90,7 +90,7 @@ test('reports a purchase that could not be stored', async () => {
   expect(screen.getByText('Your purchase could not be saved')).toBeOnTheScreen();
 });
 
-test('says "No purchase found" when there is nothing to restore', async () => {
+test('shows "No purchase found" when there is nothing to restore', async () => {
   await renderSettings();
 
   await pressButton('Restore purchase');

@@ -16,7 +16,7 @@ test('names the author and the source of each text', async () => {
   expect(screen.getAllByText(/test\/fakes\/sample-literature$/)).toHaveLength(12);
 });
 
-test('says that the notes are model-written', async () => {
+test('discloses that the notes are model-written', async () => {
   await openCredits();
 
   expect(screen.getByText(/written by an AI model/)).toBeOnTheScreen();

@@ -66,7 +66,7 @@ test('leaves no deleted text in cached queries or covered screens', async () => 
   expect(screen.queryAllByText(/비밀/, { includeHiddenElements: true })).toHaveLength(0);
 });
 
-test('keeps ad removal and says so', async () => {
+test('keeps ad removal and shows a notice of it', async () => {
   await openSettingsWithData();
   await pressButton(/^Remove ads/);
   await pressButton('Delete all data');

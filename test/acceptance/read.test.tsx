@@ -103,7 +103,7 @@ describe('Read', () => {
     expectListedTitles(['새벽 시장']);
   });
 
-  test('says when no text matches', async () => {
+  test('shows an empty state when no text matches', async () => {
     await searchTexts('없는 제목');
 
     expect(screen.getByText('No text matches')).toBeOnTheScreen();

@@ -109,7 +109,7 @@ test('turns the reminder on when a denied permission is granted in the system', 
   expect(services.reminders.scheduledReminder).toMatchObject({ hour: 21 });
 });
 
-test('turns the reminder off and says why when the permission is revoked', async () => {
+test('turns the reminder off and shows a notice when the permission is revoked', async () => {
   const services = await enableReminder();
 
   await changeSystemPermission(services, 'denied');
