@@ -2,6 +2,7 @@ import { screen } from 'expo-router/testing-library';
 
 import { createDraft } from '@/services/pieces/create-draft';
 
+import { SLOW_COMMIT_MS } from '../fakes/fake-disk';
 import { createSlots, readSlotTexts } from '../support/library-fixtures';
 import {
   advanceTime,
@@ -120,4 +121,16 @@ test('copies a revision', async () => {
   await pressButton('Copy this revision');
 
   expect(await services.clipboard.getText()).toBe(`A\n\n${SHORT_TEXT}`);
+});
+
+test('stays on Write home when the writer leaves during a delayed restore', async () => {
+  const { services, readCommittedText } = await openRevisionAfterEdit(LONG_TEXT, 'ㅇ');
+  services.disk.state = 'slow';
+  await pressButton('Restore this revision');
+  for (let screenCount = 3; screenCount > 0; screenCount -= 1) await pressButton('Back');
+
+  await advanceTime(3 * SLOW_COMMIT_MS);
+
+  expect(screen).toHavePathname('/');
+  expect(await readCommittedText()).toBe(LONG_TEXT);
 });

@@ -13,6 +13,7 @@ import { Notice } from '@/ui/notice';
 import { ScreenFooter } from '@/ui/screen-footer';
 import { SegmentedControl } from '@/ui/segmented-control';
 import { Text } from '@/ui/text';
+import { MAX_BAR_FONT_SCALE } from '@/ui/theme';
 import { createThemedStyles } from '@/ui/theme-context';
 
 import { RevisionRowList } from './revision-row-list';
@@ -65,7 +66,12 @@ export function RevisionView({
       />
       {!isIdentical && (
         <ScreenFooter>
-          <Text variant="caption" color="textSecondary" align="center">
+          <Text
+            variant="caption"
+            color="textSecondary"
+            align="center"
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          >
             {t('history.keepsCurrent')}
           </Text>
           <Button

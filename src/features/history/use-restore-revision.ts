@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useNavigation } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import type { PieceContent } from '@/domain/drafts/piece-content';
@@ -12,6 +12,7 @@ import { useShowToast } from '@/ui/toast';
 /** Restores the revision, returns to the Editor and offers Undo. */
 export function useRestoreRevision({ pieceId, content }: Revision): Action<void> {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const services = useServices();
   const showToast = useShowToast();
 
@@ -22,7 +23,8 @@ export function useRestoreRevision({ pieceId, content }: Revision): Action<void>
 
   return useAction(async () => {
     const replacedContent = await restoreContent(services, pieceId, content);
-    router.dismissTo(getEditorRoute(pieceId));
+    // If the writer went back during the write, `dismissTo` would replace the current screen.
+    if (navigation.isFocused()) router.dismissTo(getEditorRoute(pieceId));
     showToast({
       message: t('history.restored'),
       action: { label: t('common.undo'), onPress: () => undoAction.run(replacedContent) },
