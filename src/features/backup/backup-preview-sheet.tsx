@@ -5,6 +5,7 @@ import type { Backup } from '@/domain/backup/backup-format';
 import { useDateFormat } from '@/providers/use-date-format';
 import { useLanguage } from '@/providers/use-language';
 import { Button } from '@/ui/button';
+import { Notice } from '@/ui/notice';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
 
@@ -12,6 +13,7 @@ import { ValueTable } from './value-table';
 
 interface BackupPreviewSheetProps {
   backup: Backup;
+  hasWriteFailed: boolean;
   isRestoring: boolean;
   onConfirm: () => void;
   onClose: () => void;
@@ -19,6 +21,7 @@ interface BackupPreviewSheetProps {
 
 export function BackupPreviewSheet({
   backup,
+  hasWriteFailed,
   isRestoring,
   onConfirm,
   onClose,
@@ -51,7 +54,12 @@ export function BackupPreviewSheet({
       title={t('backup.restore.previewTitle')}
       onClose={onClose}
       footer={
-        <Button label={t('backup.restore.confirm')} isBusy={isRestoring} onPress={onConfirm} />
+        <>
+          {hasWriteFailed && !isRestoring && (
+            <Notice tone="error" message={t('backup.restore.writeFailed')} />
+          )}
+          <Button label={t('backup.restore.confirm')} isBusy={isRestoring} onPress={onConfirm} />
+        </>
       }
     >
       <ValueTable rows={rows} />

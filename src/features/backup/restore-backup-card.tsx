@@ -1,3 +1,4 @@
+import { useNavigation } from 'expo-router';
 import FileUp from 'lucide-react-native/icons/file-up';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -19,7 +20,7 @@ import { RestoreSummarySheet } from './restore-summary-sheet';
 
 type RestoreState =
   | { step: 'idle' }
-  | { step: 'preview'; backup: Backup }
+  | { step: 'preview'; backup: Backup; hasWriteFailed: boolean }
   | { step: 'restored'; summary: RestoreSummary; hasWorks: boolean }
   | { step: 'failed'; reason: BackupFailure | 'unreadable' };
 
@@ -29,6 +30,7 @@ export function RestoreBackupCard({
   buttonVariant: 'primary' | 'secondary';
 }): ReactNode {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const services = useServices();
   const [state, setState] = useState<RestoreState>({ step: 'idle' });
   const resetState = (): void => setState({ step: 'idle' });
@@ -41,17 +43,21 @@ export function RestoreBackupCard({
     if (!result) return;
     setState(
       result.ok
-        ? { step: 'preview', backup: result.backup }
+        ? { step: 'preview', backup: result.backup, hasWriteFailed: false }
         : { step: 'failed', reason: result.reason },
     );
   });
 
-  // A toast reports the failure, because the writer can leave the screen during the write.
   const restoreAction = useAction(
-    async (backup: Backup) => {
-      const summary = await restoreBackup(services, backup);
-      setState({ step: 'restored', summary, hasWorks: backup.works.length > 0 });
-    },
+    (backup: Backup) =>
+      restoreBackup(services, backup).then(
+        (summary) => setState({ step: 'restored', summary, hasWorks: backup.works.length > 0 }),
+        (error: unknown) => {
+          // After the writer has left the screen, only the toast can report the failure.
+          if (!navigation.isFocused()) throw error;
+          setState({ step: 'preview', backup, hasWriteFailed: true });
+        },
+      ),
     { errorMessage: t('backup.restore.writeFailed') },
   );
 
@@ -74,6 +80,7 @@ export function RestoreBackupCard({
       {state.step === 'preview' && (
         <BackupPreviewSheet
           backup={state.backup}
+          hasWriteFailed={state.hasWriteFailed}
           isRestoring={restoreAction.isPending}
           onConfirm={() => restoreAction.run(state.backup)}
           onClose={resetState}

@@ -136,7 +136,7 @@ export const backupCatalog = defineCatalog({
       title: '복원',
       heading: '휴대폰을 바꿨나요?',
       introduction:
-        '쓰던 휴대폰의 설정에서 ‘백업과 복원’을 열어요. 백업 파일을 이 휴대폰으로 보낸 뒤 여기서 골라요.',
+        '쓰던 휴대폰의 설정에서 ‘백업과 복원’을 열고,\n백업 파일을 이 휴대폰으로 보내 주세요.',
     },
   },
 });
