@@ -10,8 +10,9 @@ test.each([
 ])('gives the share sheet %s with the pieces in their current order', async (fileName, option) => {
   const { services, workId } = await createStoryLibrary(['분실물', '막차']);
   await renderApp(services, `/work/${workId}`);
-  await pressButton('Options for 막차');
+  await pressButton('Reorder 막차');
   await pressButton('Move up');
+  await pressButton('Close sheet');
   await pressButton('Export');
 
   await pressButton(option);

@@ -3,6 +3,7 @@ import { act, screen } from 'expo-router/testing-library';
 
 import { getDailyLog } from '@/storage/daily-log-repository';
 import { listDrafts } from '@/storage/piece-repository';
+import { DOUBLE_TAP_INTERVAL_MS } from '@/ui/use-double-tap-guard';
 
 import { createPickedFile } from '../fakes/fake-file-picker';
 import { readContent } from '../support/library-fixtures';
@@ -22,7 +23,7 @@ async function openImport() {
 /** Presses `buttonName` and waits until the confirm button is enabled. */
 async function openArrangeStep(buttonName) {
   await pressButton(buttonName);
-  await advanceTime(300);
+  await advanceTime(DOUBLE_TAP_INTERVAL_MS);
 }
 
 async function arrangeText(text) {
@@ -100,7 +101,7 @@ test('ignores the second press of a double tap on Next', async () => {
 test('titles a file by its name, not by the title typed for the previous file', async () => {
   const services = await openImport();
   services.filePicker.nextFile = createPickedFile('1장.txt', TEXT);
-  await pressButton('Choose file');
+  await openArrangeStep('Choose file');
   typeText('Title', '첫눈');
   await pressButton('Back');
   services.filePicker.nextFile = createPickedFile('2장.txt'.normalize('NFD'), TEXT);

@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -12,12 +12,10 @@ import { Text } from '@/ui/text';
 import { MAX_BAR_FONT_SCALE } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
 
-/** The confirm button replaces Next at the same position, so a double tap would press both. */
-const DOUBLE_TAP_TIMEOUT_MS = 300;
-
 interface ArrangeFooterProps {
   slots: readonly ArrangedSlot[];
   importAction: Action<void>;
+  isConfirmDisabled: boolean;
   /** `null` when the draft has too few lines for every slot. */
   onFillAllSlots: (() => void) | null;
 }
@@ -25,19 +23,14 @@ interface ArrangeFooterProps {
 export function ArrangeFooter({
   slots,
   importAction,
+  isConfirmDisabled,
   onFillAllSlots,
 }: ArrangeFooterProps): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
-  const [canConfirm, setCanConfirm] = useState(false);
   const emptySlotLabels = slots
     .filter(({ lines }) => lines.length === 0)
     .map(({ slotKey }) => getSkeletonSlot(slotKey, language).label);
-
-  useEffect(() => {
-    const timer = setTimeout(() => setCanConfirm(true), DOUBLE_TAP_TIMEOUT_MS);
-    return () => clearTimeout(timer);
-  }, []);
 
   return (
     <ScreenFooter>
@@ -68,7 +61,7 @@ export function ArrangeFooter({
       )}
       <Button
         label={t('import.arrange.confirm')}
-        disabled={!canConfirm}
+        disabled={isConfirmDisabled}
         isBusy={importAction.isPending}
         onPress={() => importAction.run()}
       />

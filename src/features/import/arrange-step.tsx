@@ -30,6 +30,7 @@ interface ArrangeStepProps {
   /** The work that the draft joins, which also sets its genre. */
   work: Work | null;
   title: string;
+  isConfirmDisabled: boolean;
   onChangeTitle: (title: string) => void;
   onBack: () => void;
   onCreated: (pieceId: string) => void;
@@ -39,13 +40,13 @@ export function ArrangeStep({
   draft,
   work,
   title,
+  isConfirmDisabled,
   onChangeTitle,
   onBack,
   onCreated,
 }: ArrangeStepProps): ReactNode {
   const { t } = useTranslation();
   const services = useServices();
-  const [initialTitle] = useState(title);
   const [selectedGenre, setSelectedGenre] = useState<Genre>('essay');
   const [expandedSlotKeys, setExpandedSlotKeys] = useState<SlotKey[]>([]);
   const [selectedLine, setSelectedLine] = useState<LineRow | null>(null);
@@ -107,7 +108,7 @@ export function ArrangeStep({
             <TextField
               label={t('editor.title')}
               variant="literature"
-              defaultValue={initialTitle}
+              defaultValue={title}
               placeholder={t('import.arrange.titlePlaceholder')}
               enterKeyHint="done"
               onChangeText={onChangeTitle}
@@ -131,7 +132,12 @@ export function ArrangeStep({
           </View>
         }
       />
-      <ArrangeFooter slots={slots} importAction={importAction} onFillAllSlots={fillAllSlots} />
+      <ArrangeFooter
+        slots={slots}
+        importAction={importAction}
+        isConfirmDisabled={isConfirmDisabled}
+        onFillAllSlots={fillAllSlots}
+      />
       {selectedLine && (
         <SlotPickerSheet
           line={selectedLine}

@@ -10,6 +10,7 @@ import { useDatabaseQuery } from '@/providers/use-database-query';
 import { findActiveWork } from '@/storage/work-repository';
 import { Dialog } from '@/ui/dialog';
 import { KeyboardAvoidingScreen } from '@/ui/keyboard-avoiding-screen';
+import { useDoubleTapGuard } from '@/ui/use-double-tap-guard';
 
 import { ArrangeStep } from './arrange-step';
 import { SourceStep } from './source-step';
@@ -21,6 +22,8 @@ export function ImportScreen(): ReactNode {
   const workQuery = useDatabaseQuery(['work', workId], async (connection) =>
     workId === undefined ? null : findActiveWork(connection, workId),
   );
+  // The confirm button appears at the position of Next.
+  const tapGuard = useDoubleTapGuard();
   const [pastedText, setPastedText] = useState('');
   const [typedTitle, setTypedTitle] = useState<string | null>(null);
   const [draft, setDraft] = useState<ImportedDraft | null>(null);
@@ -56,12 +59,17 @@ export function ImportScreen(): ReactNode {
           draft={draft}
           work={workQuery.data ?? null}
           title={typedTitle ?? draft.title}
+          isConfirmDisabled={tapGuard.isLocked}
           onChangeTitle={setTypedTitle}
           onBack={returnToSource}
           onCreated={setCreatedPieceId}
         />
       ) : (
-        <SourceStep text={pastedText} onChangeText={setPastedText} onParsed={setDraft} />
+        <SourceStep
+          text={pastedText}
+          onChangeText={setPastedText}
+          onParsed={(parsedDraft) => tapGuard.runAction(() => setDraft(parsedDraft))}
+        />
       )}
       {blockedAction && (
         <Dialog

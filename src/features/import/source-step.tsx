@@ -37,7 +37,7 @@ export function SourceStep({ text, onChangeText, onParsed }: SourceStepProps): R
   const { t } = useTranslation();
   const { clipboard, filePicker } = useServices();
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
-  const [input, setInput] = useState({ key: 0, defaultValue: text });
+  const [pasteCount, setPasteCount] = useState(0);
   const [failure, setFailure] = useState<SourceFailure | null>(null);
 
   function changeText(nextText: string): void {
@@ -59,9 +59,8 @@ export function SourceStep({ text, onChangeText, onParsed }: SourceStepProps): R
     async () => {
       const clipboardText = await clipboard.getText();
       if (isBlank(clipboardText)) return setFailure('empty-clipboard');
-      const nextText = isBlank(text) ? clipboardText : `${text}\n\n${clipboardText}`;
-      setInput({ key: input.key + 1, defaultValue: nextText });
-      changeText(nextText);
+      changeText(isBlank(text) ? clipboardText : `${text}\n\n${clipboardText}`);
+      setPasteCount(pasteCount + 1);
     },
     { errorMessage: t('import.failure.empty-clipboard') },
   );
@@ -84,11 +83,11 @@ export function SourceStep({ text, onChangeText, onParsed }: SourceStepProps): R
         {failure && <FailureNotice failure={failure} />}
         <Card style={styles.card}>
           <TextInput
-            key={input.key}
+            key={pasteCount}
             aria-label={t('import.source.textLabel')}
             variant="manuscript"
             multiline
-            defaultValue={input.defaultValue}
+            defaultValue={text}
             placeholder={t('import.source.placeholder')}
             onChangeText={changeText}
             style={styles.input}

@@ -14,7 +14,6 @@ interface TitleField {
 /** The state of an uncontrolled work title field. */
 export function useTitleField(initialTitle: string): TitleField {
   const { t } = useTranslation();
-  const [defaultValue] = useState(initialTitle);
   const [typedTitle, setTypedTitle] = useState(initialTitle);
   const [wasValidated, setWasValidated] = useState(false);
   const isValid = !isBlank(typedTitle);
@@ -25,7 +24,7 @@ export function useTitleField(initialTitle: string): TitleField {
       label: t('works.titleField.label'),
       placeholder: t('works.titleField.placeholder'),
       errorMessage: wasValidated && !isValid ? t('works.titleField.required') : undefined,
-      defaultValue,
+      defaultValue: initialTitle,
       returnKeyType: 'done',
       onChangeText: setTypedTitle,
     },
