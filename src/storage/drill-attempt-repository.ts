@@ -1,7 +1,8 @@
-import { and, count, desc, eq, exists, max, type SQL, sql } from 'drizzle-orm';
+import { and, avg, desc, eq, exists, max, type SQL, sql } from 'drizzle-orm';
 
 import type { AttemptTimes } from '@/domain/drills/drill-history';
-import type { DrillTechnique } from '@/domain/drills/drill-technique';
+import { DRILL_TECHNIQUES } from '@/domain/drills/drill-technique';
+import { ACCURACY_ATTEMPT_COUNT } from '@/domain/drills/technique-progress';
 
 import type { Connection } from './database';
 import { drillAttempts } from './schema';
@@ -34,8 +35,8 @@ export async function hasPassedOnDate(
 
 const REQUESTED_ID = sql<string>`requested_ids.value`;
 
-function toRequestedIdTable(drillIds: readonly string[]): SQL {
-  return sql`json_each(${JSON.stringify(drillIds)}) as requested_ids`;
+function toRequestedIdTable(ids: readonly string[]): SQL {
+  return sql`json_each(${JSON.stringify(ids)}) as requested_ids`;
 }
 
 function matchRequestedAttempts(passed: boolean): SQL | undefined {
@@ -64,33 +65,36 @@ export async function getAttemptTimesByDrill(
   return new Map(rows.map(({ drillId, ...attemptTimes }) => [drillId, attemptTimes]));
 }
 
-/** Counts the members of `drillIds` that have a passed attempt, with one index seek for each. */
-export async function countPassedDrills(
+/** Returns the members of `drillIds` that have a passed attempt, with one index seek for each. */
+export async function findPassedDrillIds(
   connection: Connection,
   drillIds: readonly string[],
-): Promise<number> {
+): Promise<Set<string>> {
   const passedAttempts = connection
     .select({ drillId: drillAttempts.drillId })
     .from(drillAttempts)
     .where(matchRequestedAttempts(true));
   const [row] = await connection
-    .select({ drillCount: count() })
+    .select({ joinedIds: sql<string | null>`group_concat(${REQUESTED_ID})` })
     .from(toRequestedIdTable(drillIds))
     .where(exists(passedAttempts));
-  return row?.drillCount ?? 0;
+  return new Set(row?.joinedIds?.split(','));
 }
 
-/** Lists the `passed` values of the latest `attemptCount` attempts of `technique`. */
-export async function listLatestOutcomes(
+/** Returns the pass ratio of each technique's latest attempts, or `null` for one with no attempt. */
+export async function getAccuracyByTechnique(
   connection: Connection,
-  technique: DrillTechnique,
-  attemptCount: number,
-): Promise<boolean[]> {
-  const attempts = await connection
+): Promise<Map<string, number | null>> {
+  const latestAttempts = connection
     .select({ passed: drillAttempts.passed })
     .from(drillAttempts)
-    .where(eq(drillAttempts.technique, technique))
+    .where(eq(drillAttempts.technique, REQUESTED_ID))
     .orderBy(desc(drillAttempts.at))
-    .limit(attemptCount);
-  return attempts.map(({ passed }) => passed);
+    .limit(ACCURACY_ATTEMPT_COUNT)
+    .as('latest_attempts');
+  const passRatio = connection.select({ ratio: avg(latestAttempts.passed) }).from(latestAttempts);
+  const rows = await connection
+    .select({ technique: REQUESTED_ID, accuracy: sql<number | null>`${passRatio}` })
+    .from(toRequestedIdTable(DRILL_TECHNIQUES));
+  return new Map(rows.map(({ technique, accuracy }) => [technique, accuracy]));
 }

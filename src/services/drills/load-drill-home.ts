@@ -21,7 +21,7 @@ export async function loadDrillHome(
   const histories = await loadDrillHistories(connection);
   const flagCounts = await sumFlagCountsByTechnique(connection);
   return {
-    techniques: await loadTechniqueProgress(connection, histories),
+    techniques: await loadTechniqueProgress(connection),
     dailyDrills: selectDrills({ histories, flagCounts, skippedDrillIds }),
     passedTodayCount: (await getDailyLog(connection, today)).drillsDone,
   };

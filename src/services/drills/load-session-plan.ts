@@ -14,7 +14,7 @@ export async function loadSessionPlan(
   skippedDrillIds: readonly string[],
 ): Promise<SessionPlan> {
   const histories = await loadDrillHistories(connection);
-  const progress = await loadTechniqueProgress(connection, histories);
+  const progress = await loadTechniqueProgress(connection);
   const selectedDrills = selectDrills({
     histories: histories.filter(({ drill }) => !technique || drill.technique === technique),
     flagCounts: await sumFlagCountsByTechnique(connection),

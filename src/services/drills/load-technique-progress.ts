@@ -1,25 +1,21 @@
-import type { DrillHistory } from '@/domain/drills/drill-history';
+import { getDrills } from '@/catalog/drills';
 import { DRILL_TECHNIQUES } from '@/domain/drills/drill-technique';
-import {
-  ACCURACY_ATTEMPT_COUNT,
-  computeTechniqueProgress,
-  type TechniqueProgress,
-} from '@/domain/drills/technique-progress';
+import type { TechniqueProgress } from '@/domain/drills/technique-progress';
 import type { Connection } from '@/storage/database';
-import { listLatestOutcomes } from '@/storage/drill-attempt-repository';
+import { findPassedDrillIds, getAccuracyByTechnique } from '@/storage/drill-attempt-repository';
 
-import { loadDrillHistories } from './load-drill-histories';
-
-/** Returns one entry for each of `DRILL_TECHNIQUES`. Passing `loadedHistories` saves a query. */
-export async function loadTechniqueProgress(
-  connection: Connection,
-  loadedHistories?: readonly DrillHistory[],
-): Promise<TechniqueProgress[]> {
-  const histories = loadedHistories ?? (await loadDrillHistories(connection));
-  return Promise.all(
-    DRILL_TECHNIQUES.map(async (technique) => {
-      const outcomes = await listLatestOutcomes(connection, technique, ACCURACY_ATTEMPT_COUNT);
-      return computeTechniqueProgress(technique, histories, outcomes);
-    }),
-  );
+/** Returns one entry for each of `DRILL_TECHNIQUES`. */
+export async function loadTechniqueProgress(connection: Connection): Promise<TechniqueProgress[]> {
+  const drillIds = getDrills().map(({ id }) => id);
+  const passedDrillIds = await findPassedDrillIds(connection, drillIds);
+  const accuracyByTechnique = await getAccuracyByTechnique(connection);
+  return DRILL_TECHNIQUES.map((technique) => {
+    const drills = getDrills().filter((drill) => drill.technique === technique);
+    return {
+      technique,
+      passedCount: drills.filter(({ id }) => passedDrillIds.has(id)).length,
+      totalCount: drills.length,
+      accuracy: accuracyByTechnique.get(technique) ?? null,
+    };
+  });
 }

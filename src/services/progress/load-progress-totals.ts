@@ -1,6 +1,6 @@
 import { getDrills } from '@/catalog/drills';
 import type { Connection } from '@/storage/database';
-import { countPassedDrills } from '@/storage/drill-attempt-repository';
+import { findPassedDrillIds } from '@/storage/drill-attempt-repository';
 import { getWritingTotals, type WritingTotals } from '@/storage/writing-totals-repository';
 
 export interface ProgressTotals extends WritingTotals {
@@ -11,9 +11,7 @@ export interface ProgressTotals extends WritingTotals {
 
 export async function loadProgressTotals(connection: Connection): Promise<ProgressTotals> {
   const totals = await getWritingTotals(connection);
-  const passedDrillCount = await countPassedDrills(
-    connection,
-    getDrills().map(({ id }) => id),
-  );
+  const drillIds = getDrills().map(({ id }) => id);
+  const passedDrillCount = (await findPassedDrillIds(connection, drillIds)).size;
   return { ...totals, passedDrillCount, pointCount: totals.finishedPieceCount + passedDrillCount };
 }
