@@ -1,16 +1,5 @@
-import {
-  and,
-  desc,
-  eq,
-  gt,
-  isNotNull,
-  isNull,
-  min,
-  or,
-  type SQL,
-  sql,
-  type SQLWrapper,
-} from 'drizzle-orm';
+import { and, desc, eq, isNotNull, isNull, or, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/sqlite-core';
 
 import type { Piece } from '@/domain/drafts/piece';
 import { CONTEXT_LENGTHS, type MatchExcerpts } from '@/domain/search/create-snippet';
@@ -47,35 +36,23 @@ export function searchWorks(connection: Connection, searchTerm: string): Promise
     .orderBy(desc(works.updatedAt));
 }
 
+/** A subquery for the key of the first slot of the outer query's piece that contains `searchTerm`. */
+function selectFirstMatchingSlotKey(connection: Connection, searchTerm: string): SQLWrapper {
+  const slots = alias(slotTexts, 'candidate_slots');
+  const slotIndexCases = SLOT_KEYS.map((slotKey, index) => sql`when ${slotKey} then ${index}`);
+  return connection
+    .select({ slotKey: slots.slotKey })
+    .from(slots)
+    .where(and(eq(slots.pieceId, pieces.id), containsTerm(slots.searchText, searchTerm)))
+    .orderBy(sql`case ${slots.slotKey} ${sql.join(slotIndexCases, sql` `)} end`)
+    .limit(1);
+}
+
 /** Lists the pieces outside the trash that contain `searchTerm`: title matches, then the newest. */
 export function searchPieces(connection: Connection, searchTerm: string): Promise<PieceHit[]> {
-  const scannedSlots = connection
-    .select({
-      pieceId: slotTexts.pieceId,
-      slotKey: slotTexts.slotKey,
-      position: sql`instr(${slotTexts.searchText}, ${searchTerm})`.as('position'),
-    })
-    .from(slotTexts)
-    // Without a limit, SQLite inlines this subquery and scans the text for each use of `position`.
-    .limit(Number.MAX_SAFE_INTEGER)
-    .as('scanned_slots');
-  // With a single `min`, SQLite takes the other columns from the row that has the minimum.
-  const firstMatches = connection
-    .select({
-      pieceId: scannedSlots.pieceId,
-      slotKey: scannedSlots.slotKey,
-      position: scannedSlots.position,
-      slotOrder: min(
-        sql`instr(${JSON.stringify(SLOT_KEYS)}, json_quote(${scannedSlots.slotKey}))`,
-      ).as('slot_order'),
-    })
-    .from(scannedSlots)
-    .where(gt(scannedSlots.position, 0))
-    .groupBy(scannedSlots.pieceId)
-    .as('first_matches');
-
+  const firstSlotKey = selectFirstMatchingSlotKey(connection, searchTerm);
   const { before, after } = CONTEXT_LENGTHS;
-  const excerptStart = sql`max(1, ${firstMatches.position} - ${before})`;
+  const excerptStart = sql`max(1, instr(${slotTexts.searchText}, ${searchTerm}) - ${before})`;
   const excerptLength = before + Array.from(searchTerm).length + after;
   const selectExcerpt = (column: SQLWrapper, length: number): SQL<string> =>
     sql`coalesce(substr(${column}, ${excerptStart}, ${length}), '')`;
@@ -94,11 +71,7 @@ export function searchPieces(connection: Connection, searchTerm: string): Promis
       storedExcerpt: selectExcerpt(slotTexts.text, excerptLength + STORED_EXCERPT_MARGIN),
     })
     .from(pieces)
-    .leftJoin(firstMatches, eq(firstMatches.pieceId, pieces.id))
-    .leftJoin(
-      slotTexts,
-      and(eq(slotTexts.pieceId, pieces.id), eq(slotTexts.slotKey, firstMatches.slotKey)),
-    )
+    .leftJoin(slotTexts, and(eq(slotTexts.pieceId, pieces.id), eq(slotTexts.slotKey, firstSlotKey)))
     .leftJoin(works, eq(works.id, pieces.workId))
     .where(and(IS_LISTED_PIECE, or(matchesTitle, isNotNull(slotTexts.slotKey))))
     .orderBy(desc(matchesTitle), desc(pieces.updatedAt));
