@@ -24,3 +24,10 @@ test.each([
 ])('returns the same hash with %s', (_, text) => {
   expect(hashSlotText(text)).toEqual(hashSlotText('비가 왔다.'));
 });
+
+test.each(['가ㄴㆍ', 'ㆍㆍ', '가ㄴ\u11A2'])(
+  'counts no Cheonjiin vowel stroke of %s as a letter',
+  (text) => {
+    expect(hashSentences([{ slotKey: 'body', text }])).toEqual([]);
+  },
+);

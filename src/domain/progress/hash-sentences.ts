@@ -3,7 +3,8 @@ import { hashText } from '../text/hash-text';
 import { normalizeText } from '../text/normalize-text';
 import { splitSentences } from '../text/split-sentences';
 
-const PUNCTUATION_SPACE_OR_JAMO = /[^\p{L}\p{N}]|[ㄱ-ㅣ]/gu;
+/** The jamo include the vowel strokes that a Cheonjiin keyboard shows during composition. */
+const PUNCTUATION_SPACE_OR_JAMO = /[^\p{L}\p{N}]|[\u1100-\u11FF\u3131-\u318E]/gu;
 const TWO_LETTERS = /\p{L}\p{N}*\p{L}/u;
 
 /**

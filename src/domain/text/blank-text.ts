@@ -1,8 +1,8 @@
 /** Character class body: soft hyphen, zero-width characters, direction marks and the BOM. */
-export const ZERO_WIDTH_CHARACTERS = '\\u00AD\\u200B-\\u200F\\u2060\\uFEFF';
+export const ZERO_WIDTH_CHARACTERS = '\\u00AD\\u200B-\\u200F\\u202A-\\u202E\\u2060-\\u2069\\uFEFF';
 
 /** Character class body: whitespace, the Hangul filler U+3164 and `ZERO_WIDTH_CHARACTERS`. */
-export const BLANK_CHARACTERS = `\\s\\u3164${ZERO_WIDTH_CHARACTERS}`;
+const BLANK_CHARACTERS = `\\s\\u3164${ZERO_WIDTH_CHARACTERS}`;
 
 const VISIBLE_CHARACTER = new RegExp(`[^${BLANK_CHARACTERS}]`);
 

@@ -30,3 +30,7 @@ test('gives the same text with and without offsets', () => {
     { seed: 1, numRuns: 5000 },
   );
 });
+
+test('removes bidirectional embedding and isolate marks', () => {
+  expect(normalizeText('\u202A다소\u202C \u2066늦다\u2069')).toBe('다소 늦다');
+});

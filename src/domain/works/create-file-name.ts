@@ -9,8 +9,8 @@ const FALLBACK_BASE_NAME = 'untitled';
 const UNSAFE_CHARACTERS = /[\s/\\:*?"<>|%#[\]{}^`\p{Cc}\p{Cf}\p{Cs}]+/gu;
 
 /** A leading dot hides a file, and Windows drops a trailing one. */
-const SURROUNDING_DOTS_AND_SPACES = /^[. ]+|[. ]+$/g;
-
+const LEADING_DOTS_AND_SPACES = /^[. ]+/;
+const TRAILING_DOTS_AND_SPACES = /[. ]+$/;
 const WINDOWS_DEVICE_NAME = /^(?:con|prn|aux|nul|com\d|lpt\d)(?=\.|$)/i;
 
 /** Measures the decomposed form, which iOS passes to the file system and which is the longer one. */
@@ -30,11 +30,9 @@ function truncateToBytes(text: string, maxByteCount: number): string {
 export function createFileName(title: string, extension: string): string {
   const safeTitle = normalizeText(title)
     .replace(UNSAFE_CHARACTERS, ' ')
-    .replace(SURROUNDING_DOTS_AND_SPACES, '')
+    .replace(LEADING_DOTS_AND_SPACES, '');
+  const baseName = truncateToBytes(safeTitle, MAX_BASE_NAME_BYTES)
+    .replace(TRAILING_DOTS_AND_SPACES, '')
     .replace(WINDOWS_DEVICE_NAME, '$&_');
-  const baseName = truncateToBytes(safeTitle, MAX_BASE_NAME_BYTES).replace(
-    SURROUNDING_DOTS_AND_SPACES,
-    '',
-  );
   return `${baseName || FALLBACK_BASE_NAME}.${extension}`;
 }
