@@ -27,18 +27,22 @@ test('stores a manuscript as typed', async () => {
 test.each([
   [9, []],
   [10, ['pause']],
-])('after a pause of %i minutes, records the revisions %j', async (minutes, expectedReasons) => {
-  const services = await createTestServices();
-  const pieceId = await createCompleteDraft(services, 'free', '메모');
-  services.clock.addTime({ minutes });
+  [-60, ['pause']],
+])(
+  '%i minutes after the previous save, records the revisions %j',
+  async (minutes, expectedReasons) => {
+    const services = await createTestServices();
+    const pieceId = await createCompleteDraft(services, 'free', '메모');
+    services.clock.addTime({ minutes });
 
-  await saveSlotTexts(services, pieceId, ['고친 글']);
+    await saveSlotTexts(services, pieceId, ['고친 글']);
 
-  const revisions = await services.database.read((connection) =>
-    listRevisions(connection, pieceId),
-  );
-  expect(revisions.map((revision) => revision.reason)).toEqual(expectedReasons);
-});
+    const revisions = await services.database.read((connection) =>
+      listRevisions(connection, pieceId),
+    );
+    expect(revisions.map((revision) => revision.reason)).toEqual(expectedReasons);
+  },
+);
 
 test('keeps a piece finished when an emptied slot is refilled before leaving', async () => {
   const services = await createTestServices();

@@ -9,7 +9,7 @@ import { recordRevision } from '../revisions/record-revision';
 import type { ServiceContext } from '../service-context';
 import { storePieceContent } from './store-piece-content';
 
-const PAUSE_MINUTES = 10;
+const MIN_PAUSE_MS = 10 * 60_000;
 
 export interface PieceEdit {
   pieceId: string;
@@ -31,7 +31,8 @@ export function savePiece(
     if (!piece) return;
     const previousContent = await getPieceContent(connection, piece);
 
-    if (piece.updatedAt <= toTimestamp(now.minus({ minutes: PAUSE_MINUTES }))) {
+    // `updatedAt` is in the future after a restore from a device whose clock is ahead.
+    if (Math.abs(now.toMillis() - Date.parse(piece.updatedAt)) >= MIN_PAUSE_MS) {
       await recordRevision(connection, { pieceId, reason: 'pause', content: previousContent }, now);
     }
     for (const snapshot of deletionSnapshots) {

@@ -17,33 +17,38 @@ export interface TextChange {
   slots: readonly SlotText[];
 }
 
-/** On the first change of a day, the baseline is the text from before that change. */
-async function getBaseline(
+/** On the first change of a day, stores the text from before that change as the baseline. */
+async function ensureBaseline(
   connection: Connection,
   { pieceId, date, previousSlots }: TextChange,
 ): Promise<SentenceBaseline> {
-  const baseline = await findSentenceBaseline(connection, pieceId, date);
-  return (
-    baseline ?? { pieceId, date, creditedCount: 0, sentenceHashes: hashSentences(previousSlots) }
-  );
+  const storedBaseline = await findSentenceBaseline(connection, pieceId, date);
+  if (storedBaseline) return storedBaseline;
+  const baseline = {
+    pieceId,
+    date,
+    creditedCount: 0,
+    sentenceHashes: hashSentences(previousSlots),
+  };
+  await upsertSentenceBaseline(connection, baseline);
+  return baseline;
 }
 
 /** Credits typed sentences beyond the most that the piece has already earned on that date. */
 export async function creditSentences(connection: Connection, change: TextChange): Promise<void> {
-  const baseline = await getBaseline(connection, change);
+  const baseline = await ensureBaseline(connection, change);
   const baselineHashes = new Set(baseline.sentenceHashes);
   const newCount = hashSentences(change.slots).filter((hash) => !baselineHashes.has(hash)).length;
-  const creditedCount = Math.max(newCount, baseline.creditedCount);
-  await upsertSentenceBaseline(connection, { ...baseline, creditedCount });
+  const sentencesWritten = newCount - baseline.creditedCount;
+  if (sentencesWritten <= 0) return;
 
-  const sentencesWritten = creditedCount - baseline.creditedCount;
-  if (sentencesWritten > 0)
-    await recordDailyActivity(connection, change.date, { sentencesWritten });
+  await upsertSentenceBaseline(connection, { ...baseline, creditedCount: newCount });
+  await recordDailyActivity(connection, change.date, { sentencesWritten });
 }
 
 /** Adds imported or restored text to the baseline of that date, so that it earns no credit. */
 export async function exemptSentences(connection: Connection, change: TextChange): Promise<void> {
-  const baseline = await getBaseline(connection, change);
+  const baseline = await ensureBaseline(connection, change);
   const exemptHashes = hashSentences([...change.previousSlots, ...change.slots]);
   // The sentences credited so far join the baseline too, so the count starts again from 0.
   await upsertSentenceBaseline(connection, {
