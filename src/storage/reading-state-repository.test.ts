@@ -27,6 +27,12 @@ test('resumes at the latest position', async () => {
   expect(state).toEqual({ resumeIndex: 4, readTextIds: [] });
 });
 
+test('stores a negative index as 0', async () => {
+  const state = await savePositions([{ paragraphIndex: -1, isEndVisible: false }]);
+
+  expect(state.resumeIndex).toBe(0);
+});
+
 test('marks a text as read at its end and reopens it at its start', async () => {
   const state = await savePositions([{ paragraphIndex: 9, isEndVisible: true }]);
 

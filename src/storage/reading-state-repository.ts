@@ -33,7 +33,8 @@ export async function saveReadingPosition(
   { paragraphIndex, isEndVisible }: ReadingPosition,
   updatedAt: string,
 ): Promise<void> {
-  const changes = { paragraphIndex: isEndVisible ? 0 : paragraphIndex, updatedAt };
+  // The backup format has no negative index, so storing one would make every backup fail.
+  const changes = { paragraphIndex: isEndVisible ? 0 : Math.max(0, paragraphIndex), updatedAt };
   await connection
     .insert(readingStates)
     .values({ textId, ...changes })
