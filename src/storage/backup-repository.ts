@@ -63,9 +63,19 @@ function selectRows<Table extends SQLiteTable>(
   table: Table,
   rows: readonly Table['$inferSelect'][],
 ): SQL {
-  const columns = Object.keys(getTableColumns(table)).map((key) => sql`value ->> ${key}`);
+  const keys = Object.keys(getTableColumns(table));
+  // Arrays, unlike objects, do not repeat the keys in each row.
+  const json = JSON.stringify(rows.map((row) => keys.map((key) => row[key])));
+  const columns = keys.map((_, index) => sql`value ->> ${`$[${index}]`}`);
   // SQLite needs a WHERE clause to parse an ON CONFLICT after a SELECT.
-  return sql`select ${sql.join(columns, sql`, `)} from json_each(${JSON.stringify(rows)}) where true`;
+  return sql`select ${sql.join(columns, sql`, `)} from json_each(${json}) where true`;
+}
+
+export async function insertPieceRows(
+  connection: Connection,
+  rows: readonly PieceRow[],
+): Promise<void> {
+  await connection.insert(pieces).select(selectRows(pieces, rows));
 }
 
 /** Adds `records` to those stored. No count decreases, and no met day or read mark is lost. */

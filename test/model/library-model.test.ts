@@ -4,6 +4,7 @@ import { getPiecesById } from '@/storage/backup-repository';
 import { listTrashItems } from '@/storage/trash-repository';
 import { listWorks } from '@/storage/work-repository';
 
+import { createBackupText, dumpTables, restoreBackupText } from '../support/backup-fixtures';
 import { createTestServices } from '../support/test-services';
 import { LIBRARY_OPERATIONS } from './library-operations';
 
@@ -89,20 +90,54 @@ function expectValidWorks({ activeWorks, activePieces, texts }) {
   }
 }
 
-test('keeps acknowledged text and valid works through random operations and write failures', async () => {
-  await fc.assert(
-    fc.asyncProperty(fc.array(stepArbitrary, { maxLength: 100, size: 'max' }), async (steps) => {
-      const services = await createTestServices();
-      const model = { texts: new Map(), deletedIds: new Set(), backups: [], editCount: 0 };
-      let state = await readState(services);
-      for (const step of steps) {
-        services.clock.addTime({ minutes: 7 });
-        await runStep(services, model, state, step);
-        state = await readState(services);
-        expectNoTextLost(state, model);
-        expectValidWorks(state);
-      }
-    }),
-    { seed: 20270310, numRuns: 40, unbiased: true, endOnFailure: true },
+async function runHistory(steps, checkState = () => undefined) {
+  const services = await createTestServices();
+  const model = { texts: new Map(), deletedIds: new Set(), backups: [], editCount: 0 };
+  let state = await readState(services);
+  for (const step of steps) {
+    services.clock.addTime({ minutes: 7 });
+    await runStep(services, model, state, step);
+    state = await readState(services);
+    checkState(state, model);
+  }
+  return { services, model };
+}
+
+function checkHistories(numRuns, checkHistory) {
+  return fc.assert(
+    fc.asyncProperty(fc.array(stepArbitrary, { maxLength: 100, size: 'max' }), checkHistory),
+    { seed: 20270310, numRuns, unbiased: true, endOnFailure: true },
   );
-});
+}
+
+test('keeps acknowledged text and valid works through random operations and write failures', () =>
+  checkHistories(40, async (steps) => {
+    await runHistory(steps, (state, model) => {
+      expectNoTextLost(state, model);
+      expectValidWorks(state);
+    });
+  }));
+
+test('changes nothing on the second restore of any backup from a random history', () =>
+  checkHistories(15, async (steps) => {
+    const { services, model } = await runHistory(steps);
+    for (const { backupText } of model.backups) {
+      await restoreBackupText(services, backupText);
+      const expectedTables = await dumpTables(services);
+
+      await restoreBackupText(services, backupText);
+
+      expect(await dumpTables(services)).toEqual(expectedTables);
+    }
+  }));
+
+test('restores the works and pieces of a random history into an empty database', () =>
+  checkHistories(15, async (steps) => {
+    const backupText = await createBackupText((await runHistory(steps)).services);
+    const emptyServices = await createTestServices();
+
+    await restoreBackupText(emptyServices, backupText);
+
+    const { works, pieces } = JSON.parse(backupText);
+    expect(JSON.parse(await createBackupText(emptyServices))).toMatchObject({ works, pieces });
+  }));

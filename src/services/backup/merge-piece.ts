@@ -5,15 +5,15 @@ import { hasText, isSameContent, type PieceContent } from '@/domain/drafts/piece
 import { toTimestamp } from '@/domain/time';
 import { hasBackupRevision } from '@/storage/backup-repository';
 import type { Connection } from '@/storage/database';
-import { insertPiece, type PieceRow, updatePiece } from '@/storage/piece-repository';
+import { type PieceRow, updatePiece } from '@/storage/piece-repository';
 import { insertRevision } from '@/storage/revision-repository';
-import { getPieceContent, upsertSlotTexts } from '@/storage/slot-text-repository';
+import { getPieceContent } from '@/storage/slot-text-repository';
 
 import { deriveContentColumns, storePieceContent } from '../pieces/store-piece-content';
 import { exemptSentences } from '../progress/credit-sentences';
 
 /** `replaced`: the backup's text was newer. `kept`: the device's text was newer. */
-export type PieceMergeOutcome = 'added' | 'replaced' | 'kept' | 'identical';
+export type PieceMergeOutcome = 'replaced' | 'kept' | 'identical';
 
 async function keepOlderContent(
   connection: Connection,
@@ -56,27 +56,16 @@ async function mergeContent(
 }
 
 /**
- * Adds `backupPiece`, or merges it with `storedPiece`: the newer text wins and the older becomes a
- * revision. A stored piece stays in its work, and joins the backup's only if it has none.
+ * Merges `backupPiece` into `storedPiece`: the newer text wins and the older becomes a revision.
+ * A stored piece stays in its work, and joins the backup's only if it has none.
  */
 export async function mergePiece(
   connection: Connection,
   backupPiece: BackupPiece,
-  storedPiece: PieceRow | undefined,
+  storedPiece: PieceRow,
   now: DateTime<true>,
 ): Promise<PieceMergeOutcome> {
-  const { slots, ...columns } = backupPiece;
-  const { id, workId, orderIndex, status, finishedAt, lastSlotKey } = columns;
-  if (!storedPiece) {
-    await insertPiece(connection, {
-      ...columns,
-      ...deriveContentColumns(backupPiece, lastSlotKey),
-      hasHeldText: true,
-    });
-    await upsertSlotTexts(connection, id, slots);
-    return 'added';
-  }
-
+  const { id, workId, orderIndex, status, finishedAt } = backupPiece;
   const outcome = await mergeContent(connection, storedPiece, backupPiece, now);
   if (storedPiece.workId === null && workId !== null)
     await updatePiece(connection, id, { workId, orderIndex });

@@ -12,6 +12,7 @@ import {
 import {
   createCompleteDraft,
   createWork,
+  readContent,
   readSlotTexts,
   saveSlotTexts,
 } from '../../../test/support/library-fixtures';
@@ -189,4 +190,32 @@ test('changes nothing when the disk fills during a restore', async () => {
   await expect(restoreBackupText(newPhone, await createBackupText(oldPhone))).rejects.toThrow();
 
   expect(await dumpTables(newPhone)).toEqual(expectedTables);
+});
+
+test('keeps restored text when the piece was open during the restore and is edited afterwards', async () => {
+  const { olderPhone, newerPhone, pieceId } = await createDivergedPhones();
+  const session = await olderPhone.pieceSessions.acquire(pieceId);
+  await restoreBackupText(olderPhone, await createBackupText(newerPhone));
+
+  session.setTitle('새 제목');
+  await session.flush();
+
+  expect(await readSlotTexts(olderPhone, pieceId)).toEqual(['나중에 쓴 글이다.']);
+});
+
+test.each([
+  ['NUL', '\0'],
+  ['a lone surrogate', '\uD83D'],
+])('restores the text on both sides of %s', async (_, character) => {
+  const oldPhone = await createTestServices();
+  const pieceId = await createCompleteDraft(oldPhone, 'free', `앞${character}뒤`);
+  const newPhone = await createTestServices();
+
+  await restoreBackupText(newPhone, await createBackupText(oldPhone));
+
+  const expectedText = expect.stringMatching(/^앞.+뒤/);
+  expect(await readContent(newPhone, pieceId)).toMatchObject({
+    title: expectedText,
+    slots: [{ text: expectedText }],
+  });
 });

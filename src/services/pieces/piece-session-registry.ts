@@ -5,7 +5,7 @@ import { type CloseOutcome, closePiece } from './close-piece';
 import { loadPieceSession, type PieceSession } from './piece-session';
 
 export interface PieceSessionRegistry {
-  /** Returns the piece's shared session, or `null` if it is gone. Pair each session with `release`. */
+  /** Returns the piece's shared session, or `null` if it is deleted. Pair each session with `release`. */
   acquire(pieceId: string): Promise<PieceSession | null>;
   /**
    * Saves, and closes the piece when no other screen holds it. If the save fails, this rejects and
@@ -16,6 +16,8 @@ export interface PieceSessionRegistry {
   unsavedSessions: StoreApi<readonly PieceSession[]>;
   /** Saves every session. Rejects when a save fails. */
   flushAll(): Promise<void>;
+  /** Call after a write that bypasses the sessions, or their next save would revert it. */
+  reloadAll(): Promise<void>;
   /** Drops every session together with its unsaved text. */
   discardAll(): void;
 }
@@ -83,6 +85,9 @@ export function createPieceSessionRegistry(context: ServiceContext): PieceSessio
     },
     async flushAll() {
       await Promise.all(Array.from(entries.values(), ({ session }) => session.flush()));
+    },
+    async reloadAll() {
+      await Promise.all(Array.from(entries.values(), ({ session }) => session.reloadContent()));
     },
     discardAll() {
       entries.forEach(({ session }) => session.cancelPendingSave());

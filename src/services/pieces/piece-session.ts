@@ -26,6 +26,8 @@ export interface PieceSession {
   setSlotText(slotKey: SlotKey, text: string): void;
   /** Shows `content`, which the caller has already stored. It schedules no save. */
   setStoredContent(content: PieceContent): void;
+  /** Reads the content from the database again, unless there are unsaved changes. */
+  reloadContent(): Promise<void>;
   /** Saves at once. A failure rejects and sets `saveStatus`, so the promise may be ignored. */
   flush(): Promise<void>;
   cancelPendingSave(): void;
@@ -70,6 +72,13 @@ function createPieceSession(
       autosave.markDirty();
     },
     setStoredContent: (content) => store.setState({ content }),
+    reloadContent: () =>
+      context.database.read(async (connection) => {
+        const storedPiece = await findActivePiece(connection, piece.id);
+        if (!storedPiece) return;
+        const content = await getPieceContent(connection, storedPiece);
+        if (store.getState().saveStatus === 'saved') store.setState({ content });
+      }),
     flush: autosave.flush,
     cancelPendingSave: autosave.cancel,
   };

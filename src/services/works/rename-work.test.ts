@@ -37,6 +37,18 @@ test('keeps the new title of a poem that had an unsaved edit', async () => {
   expect(await readWorks(services)).toMatchObject([{ title: '함박눈' }]);
 });
 
+test('keeps the new title of a poem that is open and is edited afterwards', async () => {
+  const services = await createTestServices();
+  const { workId, pieceIds } = await createWork(services, 'poem', '첫눈');
+  const session = await services.pieceSessions.acquire(pieceIds[0]);
+  await renameWork(services, workId, '함박눈');
+
+  session.setSlotText('turn', '발자국');
+  await session.flush();
+
+  expect(await readWorks(services)).toMatchObject([{ title: '함박눈' }]);
+});
+
 test('rejects a blank title', async () => {
   const { services, workId } = await createStoryLibrary();
 

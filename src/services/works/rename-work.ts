@@ -28,4 +28,5 @@ export async function renameWork(
       await updatePiece(connection, poem.id, { ...contentColumns, updatedAt });
     }
   });
+  await pieceSessions.reloadAll();
 }
