@@ -2,7 +2,7 @@ import { type ReactNode, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type LayoutChangeEvent, ScrollView, View } from 'react-native';
 
-import { diffAnswer } from '@/domain/drills/diff-answer';
+import { diffWords } from '@/domain/text/diff-words';
 import type { Drill } from '@/domain/drills/drill';
 import type { Grade } from '@/domain/drills/grade-answer';
 import { Card } from '@/ui/card';
@@ -53,7 +53,7 @@ export function ResultStep({
             <Text variant="captionStrong" color="textSecondary">
               {t('drill.answer.label')}
             </Text>
-            <DiffText parts={diffAnswer(drill.source, answer)} label={answer} />
+            <DiffText parts={diffWords(drill.source, answer)} label={answer} />
           </Card>
         </View>
         <View onLayout={revealFeedback} style={styles.panel}>

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { getSkeletonSlot } from '@/catalog/skeletons';
-import { diffAnswer } from '@/domain/drills/diff-answer';
+import { diffWords } from '@/domain/text/diff-words';
 import type { ParagraphChange } from '@/domain/revisions/diff-paragraphs';
 import type { RevisionRow } from '@/domain/revisions/revision-rows';
 import { useLanguage } from '@/providers/use-language';
@@ -67,7 +67,7 @@ function ParagraphDiff({ change }: { change: ParagraphChange }): ReactNode {
     const { oldText } = change;
     return (
       <DiffText
-        parts={diffAnswer(oldText, text)}
+        parts={diffWords(oldText, text)}
         label={t('history.change.edited', { oldText, text })}
       />
     );

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { diffAnswer } from './diff-answer';
+import { diffWords } from './diff-words';
 
 function formatPart({ value, added, removed }) {
   if (added) return `[+${value}]`;
@@ -23,22 +23,22 @@ test.each([
   ['나는 전문적인 전문가다.', '나는 전문가다.', '나는 [-전문적인 ]전문가다.'],
   ['금일 쉽니다.', '내일 쉽니다.', '[-금일][+내일] 쉽니다.'],
   ['비가 온다.', ' 비가\u00A0온다.\n'.normalize('NFD'), '비가 온다.'],
-])('marks the changes from %s', (source, answer, expectedDiff) => {
-  expect(diffAnswer(source, answer).map(formatPart).join('')).toBe(expectedDiff);
+])('marks the changes from %s', (oldText, newText, expectedDiff) => {
+  expect(diffWords(oldText, newText).map(formatPart).join('')).toBe(expectedDiff);
 });
 
-test('preserves the text of the source and of the answer', () => {
+test('preserves both texts', () => {
   const text = fc
     .string({ unit: fc.constantFrom('가', '나', '가나', ' ', '.', '\n', '😀'), maxLength: 30 })
     .map((value) => value.trim());
   const joinParts = (parts) => parts.map(({ value }) => value).join('');
 
   fc.assert(
-    fc.property(text, text, (source, answer) => {
-      const parts = diffAnswer(source, answer);
+    fc.property(text, text, (oldText, newText) => {
+      const parts = diffWords(oldText, newText);
 
-      expect(joinParts(parts.filter(({ added }) => !added))).toBe(source);
-      expect(joinParts(parts.filter(({ removed }) => !removed))).toBe(answer);
+      expect(joinParts(parts.filter(({ added }) => !added))).toBe(oldText);
+      expect(joinParts(parts.filter(({ removed }) => !removed))).toBe(newText);
     }),
   );
 });

@@ -1,8 +1,8 @@
 import { diffArrays } from 'diff';
 
-import { normalizeText } from '@/domain/text/normalize-text';
+import { normalizeText } from './normalize-text';
 
-export interface AnswerDiffPart {
+interface DiffPart {
   value: string;
   added: boolean;
   removed: boolean;
@@ -26,30 +26,30 @@ function getUnchangedPrefix(first: string, second: string): string {
   return length < STEM_LENGTH ? '' : first.slice(0, length);
 }
 
-/** Pairs the tokens of `source` and `answer` that share `prefixLength` leading characters. */
-function alignTokens(source: string, answer: string, prefixLength: number): [Token, Token][] {
-  const sourceTokens = [...source.matchAll(TOKEN)];
-  const answerTokens = [...answer.matchAll(TOKEN)];
+/** Pairs the tokens of `oldText` and `newText` that share `prefixLength` leading characters. */
+function alignTokens(oldText: string, newText: string, prefixLength: number): [Token, Token][] {
+  const oldTokens = [...oldText.matchAll(TOKEN)];
+  const newTokens = [...newText.matchAll(TOKEN)];
   const getPrefix = ([text]: Token): string => text.slice(0, prefixLength);
-  const changes = diffArrays(sourceTokens.map(getPrefix), answerTokens.map(getPrefix));
+  const changes = diffArrays(oldTokens.map(getPrefix), newTokens.map(getPrefix));
 
   const pairs: [Token, Token][] = [];
   for (const { added, removed, count } of changes) {
     for (let index = 0; index < count; index += 1) {
-      const sourceToken = added ? undefined : sourceTokens.shift();
-      const answerToken = removed ? undefined : answerTokens.shift();
-      if (sourceToken && answerToken) pairs.push([sourceToken, answerToken]);
+      const oldToken = added ? undefined : oldTokens.shift();
+      const newToken = removed ? undefined : newTokens.shift();
+      if (oldToken && newToken) pairs.push([oldToken, newToken]);
     }
   }
   return pairs;
 }
 
-function createUnchangedPart(value: string): AnswerDiffPart {
+function createUnchangedPart(value: string): DiffPart {
   return { value, added: false, removed: false };
 }
 
 /** Marks one replacement, apart from a space at either end that both texts have. */
-function diffReplacement(removedText: string, addedText: string): AnswerDiffPart[] {
+function diffReplacement(removedText: string, addedText: string): DiffPart[] {
   if (removedText.startsWith(' ') && addedText.startsWith(' ')) {
     return [createUnchangedPart(' '), ...diffReplacement(removedText.slice(1), addedText.slice(1))];
   }
@@ -63,36 +63,29 @@ function diffReplacement(removedText: string, addedText: string): AnswerDiffPart
   ];
 }
 
-function diffTexts(
-  source: string,
-  answer: string,
-  prefixLengths: readonly number[],
-): AnswerDiffPart[] {
+function diffTexts(oldText: string, newText: string, prefixLengths: readonly number[]): DiffPart[] {
   const [prefixLength, ...nextLengths] = prefixLengths;
-  if (prefixLength === undefined) return diffReplacement(source, answer);
+  if (prefixLength === undefined) return diffReplacement(oldText, newText);
 
-  const parts: AnswerDiffPart[] = [];
-  let sourceIndex = 0;
-  let answerIndex = 0;
-  for (const [sourceToken, answerToken] of alignTokens(source, answer, prefixLength)) {
-    const sourceGap = source.slice(sourceIndex, sourceToken.index);
-    const answerGap = answer.slice(answerIndex, answerToken.index);
-    const unchangedText = getUnchangedPrefix(sourceToken[0], answerToken[0]);
-    parts.push(...diffTexts(sourceGap, answerGap, nextLengths), createUnchangedPart(unchangedText));
-    sourceIndex = sourceToken.index + unchangedText.length;
-    answerIndex = answerToken.index + unchangedText.length;
+  const parts: DiffPart[] = [];
+  let oldIndex = 0;
+  let newIndex = 0;
+  for (const [oldToken, newToken] of alignTokens(oldText, newText, prefixLength)) {
+    const oldGap = oldText.slice(oldIndex, oldToken.index);
+    const newGap = newText.slice(newIndex, newToken.index);
+    const unchangedText = getUnchangedPrefix(oldToken[0], newToken[0]);
+    parts.push(...diffTexts(oldGap, newGap, nextLengths), createUnchangedPart(unchangedText));
+    oldIndex = oldToken.index + unchangedText.length;
+    newIndex = newToken.index + unchangedText.length;
   }
-  return [
-    ...parts,
-    ...diffTexts(source.slice(sourceIndex), answer.slice(answerIndex), nextLengths),
-  ];
+  return [...parts, ...diffTexts(oldText.slice(oldIndex), newText.slice(newIndex), nextLengths)];
 }
 
 /**
  * Diffs by word, and within a word marks only a changed particle or ending: 사람들[에 의해→이].
  * A character diff would match unrelated syllables, and a word diff would strike out kept nouns.
  */
-export function diffAnswer(source: string, answer: string): AnswerDiffPart[] {
-  const parts = diffTexts(source, normalizeText(answer).trim(), ALIGNMENT_PREFIX_LENGTHS);
+export function diffWords(oldText: string, newText: string): DiffPart[] {
+  const parts = diffTexts(oldText, normalizeText(newText).trim(), ALIGNMENT_PREFIX_LENGTHS);
   return parts.filter(({ value }) => value !== '');
 }
