@@ -2,7 +2,7 @@ import { getSkeletonSlot } from '@/catalog/skeletons';
 import type { Genre } from '@/domain/genre';
 import { getSlotKeys } from '@/domain/skeleton';
 
-export interface SamplePiece {
+interface SamplePiece {
   id: string;
   genre: Genre;
   title: string;

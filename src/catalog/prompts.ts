@@ -2,7 +2,7 @@ import { toDayNumber } from '@/domain/progress/day-number';
 
 import prompts from '../../content/prompts.json';
 
-export interface DailyPrompt {
+interface DailyPrompt {
   subject: string;
   question: string;
 }

@@ -3,7 +3,7 @@ import type { SlotKey } from '@/domain/skeleton';
 
 import skeletons from '../../content/skeletons.json';
 
-export interface SkeletonSlot {
+interface SkeletonSlot {
   label: string;
   shortLabel: string;
   guide: string;

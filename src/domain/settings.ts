@@ -5,10 +5,10 @@ export const TEXT_SIZES = ['small', 'medium', 'large', 'extra-large'] as const;
 export const MIN_DAILY_GOAL = 1;
 export const MAX_DAILY_GOAL = 20;
 
-export type ThemePreference = (typeof THEME_PREFERENCES)[number];
-export type LanguagePreference = (typeof LANGUAGE_PREFERENCES)[number];
+type ThemePreference = (typeof THEME_PREFERENCES)[number];
+type LanguagePreference = (typeof LANGUAGE_PREFERENCES)[number];
 export type Language = Exclude<LanguagePreference, 'system'>;
-export type TextSize = (typeof TEXT_SIZES)[number];
+type TextSize = (typeof TEXT_SIZES)[number];
 
 export const TEXT_SCALES: Record<TextSize, number> = {
   small: 0.9,

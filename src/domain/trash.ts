@@ -13,9 +13,9 @@ export interface TrashItem {
   excerpt: string;
   /** The title of the work that a piece returns to. */
   workTitle: string | null;
-  /** The pieces that deleting the item for good would erase. */
+  /** The pieces that a permanent deletion of the item would erase. */
   pieceCount: number;
-  /** The characters that deleting the item for good would erase. */
+  /** The characters that a permanent deletion of the item would erase. */
   characterCount: number;
   deletedAt: string;
 }

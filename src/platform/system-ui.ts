@@ -1,6 +1,6 @@
 import type { HostInstance } from 'react-native';
 
-export interface SystemAppearance {
+interface SystemAppearance {
   colorScheme: 'light' | 'dark';
   /** False when the writer's setting overrides the device's color scheme. */
   followsDevice: boolean;

@@ -7,7 +7,7 @@ import { applyMigrations } from './apply-migrations';
 import migrations from './migrations/statements.json';
 import { runInTransaction } from './run-in-transaction';
 
-/** The query builder that `Database` lends to one queued callback at a time. */
+/** The query builder that `Database` passes to one queued callback at a time. */
 export type Connection = SqliteRemoteDatabase;
 
 /**

@@ -11,7 +11,7 @@ export interface DraftListEntry extends PieceSummary, Pick<Piece, 'id' | 'genre'
   workTitle: string | null;
 }
 
-/** Matches the pieces that the writer can see: not in the trash, and not an untouched draft. */
+/** Matches the pieces that appear in lists: not in the trash, and not an untouched draft. */
 export const IS_LISTED_PIECE = and(isNull(pieces.deletedAt), eq(pieces.hasHeldText, true));
 
 /** Finds a piece whether or not it is in the trash. */

@@ -5,7 +5,7 @@ import { ListRow, type ListRowProps } from './list-row';
 import { Sheet } from './sheet';
 import { Text } from './text';
 
-export interface MenuItem extends Pick<
+interface MenuItem extends Pick<
   ListRowProps,
   'label' | 'description' | 'icon' | 'isDestructive' | 'disabled'
 > {

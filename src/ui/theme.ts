@@ -92,7 +92,7 @@ export const MOTION_DURATION_MS = 200;
 /** The limit on system text scaling in bars of a fixed height. */
 export const MAX_BAR_FONT_SCALE = 1.3;
 
-export type ColorScheme = 'light' | 'dark';
+type ColorScheme = 'light' | 'dark';
 
 export interface Theme {
   colorScheme: ColorScheme;

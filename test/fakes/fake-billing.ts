@@ -5,7 +5,7 @@ export const STORE_STATES = ['working', 'slow', 'failing', 'unavailable'] as con
 export const PAYMENT_RESULTS = ['purchased', 'pending', 'cancelled', 'refused'] as const;
 /** A `restorable` purchase belongs to the account, but is listed only after a sync. */
 export const OWNERSHIP_STATES = ['none', 'restorable', 'purchased', 'pending'] as const;
-export const SLOW_STORE_MS = 20_000;
+const SLOW_STORE_MS = 20_000;
 
 export interface FakeBilling extends Billing {
   storeState: (typeof STORE_STATES)[number];
@@ -16,7 +16,7 @@ export interface FakeBilling extends Billing {
   /** What the store account holds of ad removal. */
   ownership: (typeof OWNERSHIP_STATES)[number];
   finishedProductIds: string[];
-  /** Completes a purchase of ad removal outside a request, and tells the listeners. */
+  /** Completes a purchase of ad removal outside a request, and notifies the listeners. */
   deliverPurchase(): void;
 }
 

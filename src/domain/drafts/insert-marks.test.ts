@@ -23,7 +23,7 @@ test('puts the caret after a single mark', () => {
   });
 });
 
-test('steps over the closing mark that follows the caret', () => {
+test('skips the closing mark that follows the caret', () => {
   expect(insertMarks('“가자”', { start: 3, end: 3 }, QUOTES)).toEqual({
     text: '“가자”',
     caretIndex: 4,

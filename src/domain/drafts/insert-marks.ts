@@ -8,7 +8,7 @@ export interface Marks {
 
 /**
  * Puts `marks` around `selection`. The caret goes between an empty pair, and otherwise after it.
- * A caret that is just before the pair's closing mark steps over it instead.
+ * A caret that is just before the pair's closing mark skips it instead.
  */
 export function insertMarks(
   text: string,

@@ -1,7 +1,7 @@
 import { countCharacters } from '../text/count-characters';
 import { normalizeText } from '../text/normalize-text';
 
-export const MAX_DRAFT_CHARACTERS = 100_000;
+const MAX_DRAFT_CHARACTERS = 100_000;
 
 /** The C0 controls that are not whitespace, and DEL. */
 export const CONTROL_CHARACTER = /[\x00-\x08\x0E-\x1F\x7F]/g;

@@ -3,7 +3,7 @@ import type { SlotKey } from '../skeleton';
 
 export const PIECE_STATUSES = ['draft', 'finished'] as const;
 
-export type PieceStatus = (typeof PIECE_STATUSES)[number];
+type PieceStatus = (typeof PIECE_STATUSES)[number];
 
 /** Values derived from a piece's text and stored beside it, so that lists never load the text. */
 export interface PieceSummary {

@@ -7,10 +7,10 @@ export const SESSION_DRILL_COUNT = 5;
 /** Below `SESSION_DRILL_COUNT`, so that skipped drills leave room for review. */
 const MAX_SKIPPED_COUNT = 2;
 
-/** In a mixed session, a technique yields to the next after this many unseen drills. */
+/** A mixed session takes this many unseen drills of one technique before the next technique. */
 const MAX_UNSEEN_COUNT_PER_TECHNIQUE = 3;
 
-export interface SelectionInput {
+interface SelectionInput {
   /** The candidate drills, in catalog order. */
   histories: readonly DrillHistory[];
   flagCounts: ReadonlyMap<DrillTechnique, number>;

@@ -53,7 +53,7 @@ export function createSessionState(plan: SessionPlan): SessionState {
   return { ...plan, results: [], step: createStep(plan.drills[0]) };
 }
 
-/** A pass stands, so that trying another wording costs the learner nothing in the summary. */
+/** A later failure does not overwrite a pass, so another try cannot lower the summary. */
 function getResult({ answer, result }: DrillStep, grade: Grade): DrillResult {
   if (grade.passed) return { outcome: 'passed', text: trimBlank(answer) };
   return result.outcome === 'passed' ? result : { ...result, outcome: 'failed' };

@@ -2,7 +2,7 @@ import type { StyleCategory } from '../style/style-category';
 import type { CheckedParagraph } from './create-piece-checker';
 import type { Hint } from './hint';
 
-export interface FilteredHints {
+interface FilteredHints {
   /** Every paragraph, with only its active hints. */
   paragraphs: CheckedParagraph[];
   activeHints: Hint[];

@@ -6,7 +6,7 @@ const MAX_CONTEXT_LENGTH = 200;
 const LAST_WORDS = /(?:\S{1,12} +)?\S{1,12} *$/u;
 const FIRST_WORDS = /^ *\S{1,12}(?: +\S{1,12})?/u;
 
-export interface SpanContext {
+interface SpanContext {
   before: string;
   text: string;
   after: string;

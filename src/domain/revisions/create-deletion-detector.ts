@@ -5,7 +5,7 @@ const MIN_THRESHOLD = 10;
 const MAX_THRESHOLD = 100;
 
 /** Takes the content before an edit. Returns the content to snapshot, or `null` when none is due. */
-export type DetectLargeDeletion = (
+type DetectLargeDeletion = (
   content: PieceContent,
   slotKey: SlotKey,
   nextText: string,

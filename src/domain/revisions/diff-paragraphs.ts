@@ -94,7 +94,7 @@ function countCommonPrefix(left: string[], right: string[]): number {
 export function diffParagraphs(oldText: string, newText: string): ParagraphChange[] {
   const oldTexts = splitParagraphs(oldText);
   const newTexts = splitParagraphs(newText);
-  // The common ends are set aside, so that they stay unchanged around an edit of any size.
+  // The common prefix and suffix are excluded, so that they stay unchanged around an edit of any size.
   const start = countCommonPrefix(oldTexts, newTexts);
   const suffixLength = countCommonPrefix(
     oldTexts.slice(start).reverse(),

@@ -78,7 +78,7 @@ describe('skipDialogue', () => {
     },
   );
 
-  test('does not take an inch mark for dialogue', () => {
+  test('does not treat an inch mark as dialogue', () => {
     expect(listFlaggedTexts('27" 화면은 금일 온다.', checker)).toEqual(['금일']);
   });
 

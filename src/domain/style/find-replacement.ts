@@ -6,7 +6,7 @@ import { createPatternMatcher, type PatternMatch } from './create-pattern-matche
 import { splitNormalizedLines } from './split-normalized-lines';
 import type { StyleRule } from './style-rule';
 
-/** An edit that puts `text` in place of the span. */
+/** An edit that replaces the span with `text`. */
 export interface Replacement extends Span {
   text: string;
 }

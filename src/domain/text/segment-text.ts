@@ -1,7 +1,7 @@
 import type { Span } from './span';
 
 /** A maximal range of a text that the same spans cover. */
-export interface TextRun<T extends Span> extends Span {
+interface TextRun<T extends Span> extends Span {
   text: string;
   /** The spans that cover the run, in their input order. Empty for plain text. */
   spans: T[];

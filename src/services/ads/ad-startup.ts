@@ -5,7 +5,7 @@ import { getSettings } from '@/storage/settings-repository';
 
 import type { ServiceContext } from '../service-context';
 
-export interface AdStartupState {
+interface AdStartupState {
   /** Whether consent allows ad requests and the SDK is initialised. Mount no banner before. */
   isReady: boolean;
   isPrivacyOptionsRequired: boolean;

@@ -16,7 +16,7 @@ import { changeSettings } from '../settings/change-settings';
 
 export type BackupDestination = 'share-sheet' | 'directory';
 
-/** `share-sheet-closed` does not tell whether the file went anywhere. */
+/** `share-sheet-closed` does not indicate whether the file was shared. */
 export type BackupOutcome = 'saved' | 'share-sheet-closed' | 'cancelled' | 'too-large';
 
 /** Applies every check of a restore, and returns `null` when the file exceeds its size limit. */

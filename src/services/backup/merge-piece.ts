@@ -56,7 +56,7 @@ async function mergeContent(
 }
 
 /**
- * Merges `backupPiece` into `storedPiece`: the newer text wins and the older becomes a revision.
+ * Merges `backupPiece` into `storedPiece`: the newer text is stored and the older becomes a revision.
  * A stored piece stays in its work, and joins the backup's only if it has none.
  */
 export async function mergePiece(

@@ -9,8 +9,8 @@ import { insertWork, updateWork } from '@/storage/work-repository';
 import { untrashWork } from '../trash/restore-from-trash';
 import { renumberPieces } from '../works/work-membership';
 
-/** The side that changed a work last decides its title and the order of the pieces it knows. */
-export interface WorkMergePlan {
+/** The copy of a work with the later `updatedAt` supplies the title and the order of its pieces. */
+interface WorkMergePlan {
   newerWork: Work;
   orderedPieceIds: string[];
 }

@@ -64,7 +64,7 @@ test('restores 30 chapters of 5,000 characters into an empty database unchanged'
   expect(await dumpTables(newPhone)).toEqual({ ...(await dumpTables(oldPhone)), ...omittedTables });
 });
 
-test('does not carry ad removal to another phone', async () => {
+test('does not restore adFree', async () => {
   const oldPhone = await createTestServices();
   await changeSettings(oldPhone, { adFree: true });
   const backupText = (await createBackupText(oldPhone)).replace(
@@ -166,7 +166,7 @@ test('keeps a chapter that was added after the backup', async () => {
 });
 
 test.each(['delete-pieces', 'return-to-drafts'])(
-  'brings back a work deleted with %s',
+  'restores a work deleted with %s',
   async (mode) => {
     const services = await createTestServices();
     const { workId } = await createWork(services, 'story', '장편', ['가', '나']);

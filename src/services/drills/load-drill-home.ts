@@ -7,7 +7,7 @@ import { sumFlagCountsByTechnique } from '@/storage/flag-count-repository';
 import { loadDrillHistories } from './load-drill-histories';
 import { loadTechniqueProgress } from './load-technique-progress';
 
-export interface DrillHomeData {
+interface DrillHomeData {
   techniques: TechniqueProgress[];
   dailyDrills: SelectedDrill[];
   passedTodayCount: number;

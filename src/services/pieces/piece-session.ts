@@ -11,7 +11,7 @@ import type { ServiceContext } from '../service-context';
 import { createAutosave, type SaveStatus } from './create-autosave';
 import { savePiece } from './save-piece';
 
-export interface PieceSessionState {
+interface PieceSessionState {
   content: PieceContent;
   lastSlotKey: SlotKey | null;
   saveStatus: SaveStatus;

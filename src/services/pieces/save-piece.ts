@@ -11,7 +11,7 @@ import { storePieceContent } from './store-piece-content';
 
 const MIN_PAUSE_MS = 10 * 60_000;
 
-export interface PieceEdit {
+interface PieceEdit {
   pieceId: string;
   content: PieceContent;
   lastSlotKey: SlotKey | null;

@@ -8,7 +8,7 @@ import { type PieceRow, updatePiece } from '@/storage/piece-repository';
 import { upsertSlotTexts } from '@/storage/slot-text-repository';
 import { updateWork } from '@/storage/work-repository';
 
-export interface ContentChange {
+interface ContentChange {
   piece: PieceRow;
   previousContent: PieceContent;
   content: PieceContent;

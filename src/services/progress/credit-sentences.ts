@@ -9,7 +9,7 @@ import {
 
 import { recordDailyActivity } from './record-daily-activity';
 
-export interface TextChange {
+interface TextChange {
   pieceId: string;
   /** The local date of the change. */
   date: string;

@@ -22,7 +22,7 @@ test('finds no milestone on a fresh install', async () => {
   expect(await consumeMilestone(await createTestServices())).toBeNull();
 });
 
-test('finds an acknowledged goal and title no more', async () => {
+test('finds no milestone after the goal and title are acknowledged', async () => {
   const services = await createAcknowledgedServices(20);
 
   await passDrills(services, 21);

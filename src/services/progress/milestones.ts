@@ -6,7 +6,7 @@ import { getSettings, updateSettings } from '@/storage/settings-repository';
 
 import { loadProgressTotals } from './load-progress-totals';
 
-/** What the writer has reached and has not been told of. At least one field is set. */
+/** A goal or title that is reached and not yet acknowledged. At least one field is set. */
 export interface Milestone {
   metGoal: { date: string; streak: number } | null;
   earnedTitle: WriterTitle | null;

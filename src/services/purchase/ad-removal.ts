@@ -9,7 +9,7 @@ import { changeSettings } from '../settings/change-settings';
 import { AD_REMOVAL_PRODUCT_ID, fetchPrice, findPurchase } from './store-queries';
 
 /** The request in progress, or the outcome of the last one. A cancelled purchase ends in `idle`. */
-export type AdRemovalStatus =
+type AdRemovalStatus =
   | 'idle'
   | 'buying'
   | 'restoring'
@@ -25,7 +25,7 @@ export type AdRemovalStatus =
   /** The product is owned, but `adFree` could not be stored. Restore retries. */
   | 'saveFailed';
 
-export interface AdRemovalState {
+interface AdRemovalState {
   status: AdRemovalStatus;
   /** The store's localised price, once it is known. */
   price: string | null;

@@ -3,7 +3,7 @@ import { getSettings, updateSettings } from '@/storage/settings-repository';
 
 import type { AppServices } from '../app-services';
 
-/** `cleanupFailed`: the rows are gone, but cached files, free pages or the reminder may remain. */
+/** `cleanupFailed`: the rows are deleted, but cached files, free pages or the reminder may remain. */
 export type DeleteAllOutcome = 'deleted' | 'cleanupFailed';
 
 /** Deletes everything except the record of the purchase. A rejection leaves everything as it was. */

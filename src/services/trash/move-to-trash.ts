@@ -8,7 +8,7 @@ import { compactWork, DETACHED_DRAFT_COLUMNS } from '../works/work-membership';
 
 export type WorkDeletionMode = 'delete-pieces' | 'return-to-drafts';
 
-/** Moves a piece to the trash. A work goes with its last piece. */
+/** Moves a piece to the trash. A work is trashed with its last piece. */
 export function trashPiece({ database, clock }: ServiceContext, pieceId: string): Promise<void> {
   return database.write(async (connection) => {
     const now = clock.getNow();

@@ -39,7 +39,7 @@ export function restoreWork({ database, clock }: ServiceContext, workId: string)
   });
 }
 
-/** Restores a piece at its former index, with its work. If the work is gone, it becomes a draft. */
+/** Restores a piece at its former index, with its work. If the work was purged, it becomes a draft. */
 export async function untrashPiece(connection: Connection, pieceId: string): Promise<void> {
   const piece = await findPiece(connection, pieceId);
   if (!piece?.deletedAt) return;

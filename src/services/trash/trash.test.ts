@@ -22,7 +22,7 @@ async function createNovel(pieceTitles = ['가', '나', '다']) {
   return { services, workId, pieceIds, readContents };
 }
 
-test('closes the gap that a trashed piece leaves', async () => {
+test('renumbers the pieces after a trashed one', async () => {
   const { services, pieceIds, readContents } = await createNovel();
 
   await trashPiece(services, pieceIds[1]);
@@ -59,7 +59,7 @@ test('restores a trashed work together with a piece that was trashed before it',
   ]);
 });
 
-test('restores a piece as a draft when its work is gone for good', async () => {
+test('restores a piece as a draft when its work was purged', async () => {
   const { services, workId, pieceIds } = await createNovel();
   await trashPiece(services, pieceIds[0]);
   await trashWork(services, workId, 'delete-pieces');

@@ -123,7 +123,7 @@ describe('finishPiece', () => {
 });
 
 describe('movePieceToWork', () => {
-  test('appends the piece to the target and closes the gap in its former work', async () => {
+  test('appends the piece to the target and renumbers its former work', async () => {
     const { services, workId, pieceIds } = await createStoryLibrary(['분실물', '막차']);
     const target = await createWork(services, 'story', '새벽', ['첫차']);
 

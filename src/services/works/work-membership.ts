@@ -40,7 +40,7 @@ export async function getNextOrderIndex(
   return pieceCount;
 }
 
-/** Closes the gap that a removed piece left. A work with no piece left moves to the trash. */
+/** Renumbers a work's pieces after a removal. A work with no piece left moves to the trash. */
 export async function compactWork(
   connection: Connection,
   workId: string,

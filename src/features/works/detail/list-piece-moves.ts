@@ -1,4 +1,4 @@
-export interface PieceMove {
+interface PieceMove {
   name: 'top' | 'up' | 'down' | 'bottom';
   toIndex: number;
 }
