@@ -25,6 +25,9 @@ describe('model openings', () => {
     await renderApp(services, `/piece/${pieceId}`);
     fireEvent(screen.getByLabelText('Opening scene'), 'focus');
     typeText('Opening scene', '비가 그쳤다');
+    fireEvent(screen.getByLabelText('Opening scene'), 'selectionChange', {
+      nativeEvent: { selection: { start: 6, end: 6 } },
+    });
     fireEvent.press(screen.getAllByRole('button', { name: 'Model openings' })[0]);
     await advanceTime();
     return { services, pieceId };
