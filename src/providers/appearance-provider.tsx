@@ -1,3 +1,4 @@
+import { NavigationBar } from 'expo-navigation-bar';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useMemo } from 'react';
 import { I18nextProvider } from 'react-i18next';
@@ -22,6 +23,7 @@ export function AppearanceProvider({
 }: AppearanceProviderProps): ReactNode {
   const systemColorScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const colorScheme = settings.theme === 'system' ? systemColorScheme : settings.theme;
+  const barContentStyle = colorScheme === 'dark' ? 'light' : 'dark';
   const language = resolveLanguage(settings.language, deviceLanguageCode);
   const i18n = useMemo(() => createI18n(language), [language]);
 
@@ -29,7 +31,8 @@ export function AppearanceProvider({
     <I18nextProvider i18n={i18n}>
       <ThemeContext value={THEMES[colorScheme]}>
         <ManuscriptScaleContext value={TEXT_SCALES[settings.manuscriptTextSize]}>
-          <StatusBar style={colorScheme === 'dark' ? 'light' : 'dark'} />
+          <StatusBar style={barContentStyle} />
+          <NavigationBar style={barContentStyle} />
           {children}
         </ManuscriptScaleContext>
       </ThemeContext>
