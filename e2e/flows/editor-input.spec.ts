@@ -34,3 +34,24 @@ test('types inside and then after quotation marks from the accessory bar', async
 
   await expect(page.getByRole('textbox', { name: '본문' })).toHaveValue('“가자.” 하고 말했다.');
 });
+
+test('keeps the text and the caret when the color scheme changes', async ({ page }) => {
+  const input = page.getByRole('textbox', { name: '본문' });
+  await page.keyboard.type('눈이 온다');
+  await page.keyboard.press('Home');
+  const lightColor = await input.evaluate((element) => getComputedStyle(element).color);
+
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await expect(input).not.toHaveCSS('color', lightColor);
+  await page.keyboard.type('첫');
+
+  await expect(input).toHaveValue('첫눈이 온다');
+});
+
+test('keeps a sheet open after a double tap on its button', async ({ page }) => {
+  await page.getByRole('button', { name: '더 보기' }).dblclick({ delay: 30 });
+
+  await page.getByRole('button', { name: '지난 원고' }).click();
+
+  await expect(page).toHaveURL(/history$/);
+});

@@ -84,3 +84,13 @@ test('keeps the input while its paragraph is scrolled far out of view', async ({
 
   await expect(input).toHaveValue(/나왔다\. 하나 둘 안장에는/);
 });
+
+test('dismisses one hint for each double tap', async ({ page, preview, t }) => {
+  await preview.open('/piece/essay-draft/revise?sample=usual');
+  await page.getByRole('link', { name: '에 의해' }).click();
+
+  await page.getByRole('button', { name: t('revise.hint.dismiss') }).dblclick();
+
+  await expect(page.getByRole('link', { name: '에 의해' })).toBeHidden();
+  await expect(page.getByText(t('revise.hint.splitPoints'))).toBeVisible();
+});

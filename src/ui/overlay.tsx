@@ -16,6 +16,7 @@ import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import { MOTION_DURATION_MS } from './theme';
 import { createThemedStyles } from './theme-context';
 import { useBackHandler } from './use-back-handler';
+import { useDoubleTapGuard } from './use-double-tap-guard';
 
 const SetOverlayCountContext = createContext<Dispatch<SetStateAction<number>>>(() => undefined);
 
@@ -50,6 +51,8 @@ export function Overlay({ onClose, children }: OverlayProps): ReactNode {
   const setOverlayCount = use(SetOverlayCountContext);
   // The portal host renders an array, so each overlay needs its own key.
   const overlayId = useId();
+  // The second tap of a double tap would close the overlay, or press one of its buttons.
+  const { isLocked } = useDoubleTapGuard({ startsLocked: true });
   useBackHandler(onClose);
 
   useEffect(() => {
@@ -74,6 +77,7 @@ export function Overlay({ onClose, children }: OverlayProps): ReactNode {
           />
         </Animated.View>
         {children}
+        {isLocked && <View collapsable={false} style={StyleSheet.absoluteFill} />}
       </View>
     </Portal>
   );

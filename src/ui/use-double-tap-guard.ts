@@ -3,15 +3,15 @@ import { useEffect, useState } from 'react';
 export const DOUBLE_TAP_INTERVAL_MS = 350;
 
 interface DoubleTapGuard {
-  /** True for `DOUBLE_TAP_INTERVAL_MS` after an action. */
+  /** True for `DOUBLE_TAP_INTERVAL_MS` after an action, and after mounting with `startsLocked`. */
   isLocked: boolean;
   /** Runs `action` unless `isLocked`. */
   runAction(action: () => void): void;
 }
 
 /** For an action that puts a different target under the finger, which a second tap would hit. */
-export function useDoubleTapGuard(): DoubleTapGuard {
-  const [isLocked, setIsLocked] = useState(false);
+export function useDoubleTapGuard({ startsLocked = false } = {}): DoubleTapGuard {
+  const [isLocked, setIsLocked] = useState(startsLocked);
 
   useEffect(() => {
     if (!isLocked) return;
