@@ -28,7 +28,12 @@ function defineControl<State extends string>(
   };
 }
 
+function throwLiteratureError(): never {
+  throw new Error('The literature stand-in is in the state "throws"');
+}
+
 export function createStandInControls(adapters: FakeAdapters): StandInControl[] {
+  const { listTexts } = adapters.literature;
   return [
     defineControl('disk', DISK_STATES, (state) => {
       adapters.disk.state = state;
@@ -51,6 +56,10 @@ export function createStandInControls(adapters: FakeAdapters): StandInControl[] 
     }),
     defineControl('consent', CONSENT_STATES, (state) => {
       adapters.ads.consentState = state;
+    }),
+    // Screens read the literature while they render, so `throws` leads to the recovery screen.
+    defineControl('literature', ['working', 'throws'], (state) => {
+      adapters.literature.listTexts = state === 'throws' ? throwLiteratureError : listTexts;
     }),
     defineControl('notifications', ['granted', 'denied'], (state) => {
       adapters.reminders.permission = state;

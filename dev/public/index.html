@@ -49,7 +49,8 @@
         }
         #controls {
           display: grid;
-          align-content: center;
+          align-content: safe center;
+          overflow-y: auto;
           gap: 10px;
           width: 220px;
           margin-left: 40px;

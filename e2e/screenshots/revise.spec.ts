@@ -51,6 +51,9 @@ test('captures a piece with no hints and with no text', async ({ page, preview, 
 test('captures the last hint of a very long piece', async ({ preview, t }) => {
   await preview.open('/piece/long-draft/revise?sample=long');
   await preview.pressButton(t('revise.reviewHints'));
+  await preview.captureScreen('revise-long-piece-start');
+  await preview.pressButton(t('revise.hint.dismiss'));
+  await preview.captureScreen('revise-after-dismiss');
   await preview.pressButton(t('revise.hint.previous'));
   await preview.captureScreen('revise-long-piece');
 });

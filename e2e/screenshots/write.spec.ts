@@ -29,11 +29,25 @@ test('captures drafts and a failed save', async ({ page, preview, t }) => {
   await page.keyboard.insertText(' 바람이 불었다.');
   await page.getByText(t('common.piece.saveFailed')).waitFor();
   await preview.captureScreen('editor-save-failed');
+  await preview.pressButton(t('common.back'));
+  await preview.captureScreen('write-unsaved-piece');
+  await preview.pressButton(t('shell.unsavedPiece.open'));
   await preview.setStandInState('disk', 'working');
   await preview.pressButton(t('common.more'));
   await preview.captureScreen('editor-menu');
   await preview.pressButton(t('editor.deletePiece'));
   await preview.captureScreen('write-deleted');
+});
+
+test('captures the poem and story Editors', async ({ preview, t }) => {
+  await preview.open('/piece/poem-draft?sample=usual');
+  await preview.captureScreen('editor-poem');
+  await preview.pressButton(t('common.back'));
+  await preview.pressButton(t('write.draftMenu', { title: '첫차' }));
+  await preview.captureScreen('write-draft-menu');
+  await preview.pressButton(t('common.closeSheet'));
+  await preview.pressButton(/^첫차,/);
+  await preview.captureScreen('editor-story');
 });
 
 test('captures very long drafts', async ({ page, preview }) => {
@@ -49,10 +63,24 @@ test('captures very long drafts', async ({ page, preview }) => {
 test('captures the failure screens', async ({ preview, t }) => {
   await preview.open('/piece/missing?disk=unreadable');
   await preview.captureScreen('startup-failed');
+  await preview.setStandInState('disk', 'newer-schema');
+  await preview.pressButton(t('common.retry'));
+  await preview.captureScreen('startup-newer-schema');
   await preview.setStandInState('disk', 'working');
   await preview.pressButton(t('common.retry'));
   await preview.captureScreen('not-found');
   await preview.setStandInState('disk', 'unreadable');
   await preview.pressButton(t('common.notFound.action'));
   await preview.captureScreen('write-load-failed');
+});
+
+test('captures a render error', async ({ page, preview, t }) => {
+  await preview.open('/?literature=throws');
+  // React logs the expected error, and the development overlay shows it.
+  page.removeAllListeners('console');
+  await page.addStyleTag({ content: 'body > :not(#root) { display: none; }' });
+  await page.getByRole('tab', { name: t('shell.tabs.read') }).click();
+  await preview.captureScreen('render-failed');
+  await preview.pressButton(t('shell.renderFailed.action'));
+  await page.getByText(t('write.empty.title')).waitFor();
 });
