@@ -6,7 +6,7 @@ import { useStore } from 'zustand';
 import { formatPieceText } from '@/domain/drafts/piece-text';
 import type { PieceSession } from '@/services/pieces/piece-session';
 import { Notice, type NoticeAction } from '@/ui/notice';
-import { SCREEN_MARGIN } from '@/ui/theme';
+import { MAX_BAR_FONT_SCALE, SCREEN_MARGIN } from '@/ui/theme';
 
 import { useTextActions } from './use-text-actions';
 
@@ -37,11 +37,16 @@ export function SaveFailureNotice({
   ];
   return (
     <View style={styles.container}>
-      <Notice tone="error" message={message ?? t('common.piece.saveFailed')} actions={actions} />
+      <Notice
+        tone="error"
+        message={message ?? t('common.piece.saveFailed')}
+        actions={actions}
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: 8 },
+  container: { paddingHorizontal: SCREEN_MARGIN, paddingTop: 4, paddingBottom: 8 },
 });

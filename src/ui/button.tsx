@@ -16,6 +16,7 @@ interface ButtonProps extends Omit<TouchableProps, 'children'> {
   icon?: LucideIcon;
   /** Shows a spinner and ignores presses. */
   isBusy?: boolean;
+  maxFontSizeMultiplier?: number;
 }
 
 const LABEL_COLORS: Record<ButtonVariant, ColorName> = {
@@ -29,6 +30,7 @@ export function Button({
   variant = 'primary',
   icon,
   isBusy = false,
+  maxFontSizeMultiplier,
   disabled,
   style,
   ...props
@@ -46,7 +48,13 @@ export function Button({
     >
       {isBusy && <ActivityIndicator color={colors[labelColor]} />}
       {icon && !isBusy && <Icon icon={icon} size={19} color={labelColor} />}
-      <Text variant="label" color={labelColor} align="center" style={styles.label}>
+      <Text
+        variant="label"
+        color={labelColor}
+        align="center"
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
+        style={styles.label}
+      >
         {label}
       </Text>
     </Touchable>

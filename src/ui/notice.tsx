@@ -25,10 +25,16 @@ interface NoticeProps {
   tone: keyof typeof TONES;
   message: string;
   actions?: readonly NoticeAction[];
+  maxFontSizeMultiplier?: number;
 }
 
 /** An inline message. A screen reader announces a success or an error when it appears. */
-export function Notice({ tone, message, actions = [] }: NoticeProps): ReactNode {
+export function Notice({
+  tone,
+  message,
+  actions = [],
+  maxFontSizeMultiplier,
+}: NoticeProps): ReactNode {
   const { colors } = useTheme();
   const { icon, color, background } = TONES[tone];
 
@@ -43,6 +49,7 @@ export function Notice({ tone, message, actions = [] }: NoticeProps): ReactNode 
         <Text
           role={tone === 'error' ? 'alert' : undefined}
           variant="caption"
+          maxFontSizeMultiplier={maxFontSizeMultiplier}
           style={styles.message}
         >
           {message}
@@ -52,7 +59,7 @@ export function Notice({ tone, message, actions = [] }: NoticeProps): ReactNode 
         <View style={styles.actions}>
           {actions.map(({ label, onPress }) => (
             <Touchable key={label} onPress={() => onPress()} style={styles.action}>
-              <Text variant="label" color="accent">
+              <Text variant="label" color="accent" maxFontSizeMultiplier={maxFontSizeMultiplier}>
                 {label}
               </Text>
             </Touchable>

@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { STACK_HEADER_HEIGHT } from './stack-header';
 import { Text } from './text';
-import { MOTION_DURATION_MS, RADII, SCREEN_MARGIN, SHADOWS } from './theme';
+import { MAX_BAR_FONT_SCALE, MOTION_DURATION_MS, RADII, SCREEN_MARGIN, SHADOWS } from './theme';
 import { createThemedStyles } from './theme-context';
 import { Touchable } from './touchable';
 
@@ -90,11 +90,18 @@ function ToastView({
         style={[styles.toast, isQuiet && styles.quietToast]}
       >
         <Touchable role="alert" onPress={onDismiss} style={styles.message}>
-          <Text color={textColor}>{message}</Text>
+          <Text color={textColor} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+            {message}
+          </Text>
         </Touchable>
         {action && (
           <Touchable onPress={runAction} style={styles.action}>
-            <Text variant="label" color={textColor} style={styles.actionLabel}>
+            <Text
+              variant="label"
+              color={textColor}
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+              style={styles.actionLabel}
+            >
               {action.label}
             </Text>
           </Touchable>

@@ -9,14 +9,14 @@ import { Text } from '@/ui/text';
 
 import { useEmptySlotsMessage } from './use-empty-slots-message';
 
-/** The next step, shown below the last slot. */
-export function EditorFooter({
-  session,
-  onFinish,
-}: {
+interface EditorFooterProps {
   session: PieceSession;
+  isFinishing: boolean;
   onFinish: () => void;
-}): ReactNode {
+}
+
+/** The next step, shown below the last slot. */
+export function EditorFooter({ session, isFinishing, onFinish }: EditorFooterProps): ReactNode {
   const { t } = useTranslation();
   const emptySlotsMessage = useEmptySlotsMessage(session);
 
@@ -30,7 +30,9 @@ export function EditorFooter({
       <Text variant="caption" color="textSecondary" align="center">
         {emptySlotsMessage ?? t('editor.readyToFinish')}
       </Text>
-      {emptySlotsMessage === null && <Button label={t('editor.finishPiece')} onPress={onFinish} />}
+      {emptySlotsMessage === null && (
+        <Button label={t('editor.finishPiece')} isBusy={isFinishing} onPress={onFinish} />
+      )}
     </View>
   );
 }

@@ -1,6 +1,6 @@
 import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { SlotText } from '@/domain/drafts/piece-content';
 import {
@@ -40,26 +40,37 @@ export function LiveCounts({ session }: { session: PieceSession }): ReactNode {
   const slots = useThrottledSlots(session);
   const text = slots.map((slot) => slot.text).join('\n');
   const characterCount = countCharacters(text);
-  const characters = t('editor.bar.characters', { characterCount });
-  const pages = t('common.manuscriptPages', { pageCount: countManuscriptPages(characterCount) });
-  const withoutSpaces = t('editor.bar.withoutSpaces', {
-    characterCount: countCharactersWithoutSpaces(text),
-  });
+  const labels = [
+    t('editor.bar.characters', { characterCount }),
+    t('common.manuscriptPages', { pageCount: countManuscriptPages(characterCount) }),
+    t('editor.bar.withoutSpaces', { characterCount: countCharactersWithoutSpaces(text) }),
+  ];
 
   return (
-    <Text
-      variant="caption"
-      scale={0.9}
-      color="textSecondary"
-      align="right"
-      adjustsFontSizeToFit
-      numberOfLines={2}
-      maxFontSizeMultiplier={1.1}
-      style={styles.counts}
-    >
-      {`${characters} · ${pages}\n${withoutSpaces}`}
-    </Text>
+    <View accessible style={styles.counts}>
+      {labels.map((label, index) => (
+        <Text
+          key={index}
+          variant="caption"
+          scale={0.85}
+          color="textSecondary"
+          adjustsFontSizeToFit
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.1}
+        >
+          {label}
+        </Text>
+      ))}
+    </View>
   );
 }
 
-const styles = StyleSheet.create({ counts: { flex: 1 } });
+const styles = StyleSheet.create({
+  counts: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    columnGap: 8,
+  },
+});

@@ -81,7 +81,11 @@ export function PieceEditor({ session, selection }: PieceEditorProps): ReactNode
             onShowOpenings={() => setOpenSheet({ name: 'openings', slotKey })}
           />
         ))}
-        <EditorFooter session={session} onFinish={startFinish} />
+        <EditorFooter
+          session={session}
+          isFinishing={finishAction.isPending}
+          onFinish={startFinish}
+        />
       </KeyboardAwareScrollView>
       <AccessoryBar
         session={session}

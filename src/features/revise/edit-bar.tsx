@@ -25,7 +25,12 @@ export function EditBar({ onDone }: { onDone: () => void }): ReactNode {
       >
         {t('revise.edit.status')}
       </Text>
-      <Button label={t('common.done')} onPress={onDone} style={styles.button} />
+      <Button
+        label={t('common.done')}
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        onPress={onDone}
+        style={styles.button}
+      />
     </KeyboardBar>
   );
 }

@@ -12,6 +12,7 @@ import { Icon } from '@/ui/icon';
 import { IconButton } from '@/ui/icon-button';
 import { InlineSheet, Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
+import { MAX_BAR_FONT_SCALE } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
 
 import { HintDetails } from './hint-details';
@@ -65,33 +66,27 @@ export function HintSheet({
         <Button
           variant="secondary"
           label={t('revise.hint.dismiss')}
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
           onPress={() => onResolve(() => actions.dismissHint(hint))}
           style={styles.fill}
         />
         <Button
           label={t('revise.hint.edit')}
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
           onPress={() => closeAndRun(onEdit)}
           style={styles.fill}
         />
       </View>
       <View style={styles.links}>
-        <Touchable
+        <FooterLink
+          label={t('revise.hint.disableRule')}
           onPress={() => onResolve(() => actions.disableRule(rule.id))}
-          style={styles.link}
-        >
-          <Text variant="caption" color="textSecondary" align="center" style={styles.linkLabel}>
-            {t('revise.hint.disableRule')}
-          </Text>
-        </Touchable>
-        <Touchable
+        />
+        <FooterLink
+          label={t('revise.hint.practice')}
+          hasChevron
           onPress={() => closeAndRun(() => router.navigate(getDrillSessionRoute(rule.technique)))}
-          style={styles.link}
-        >
-          <Text variant="caption" color="textSecondary" align="center" style={styles.linkLabel}>
-            {t('revise.hint.practice')}
-          </Text>
-          <Icon icon={ChevronRight} size={14} color="textSecondary" />
-        </Touchable>
+        />
       </View>
     </>
   );
@@ -136,6 +131,29 @@ export function HintSheet({
         <HintDetails hint={hint} />
       </View>
     </SheetComponent>
+  );
+}
+
+interface FooterLinkProps {
+  label: string;
+  hasChevron?: boolean;
+  onPress: () => void;
+}
+
+function FooterLink({ label, hasChevron = false, onPress }: FooterLinkProps): ReactNode {
+  return (
+    <Touchable onPress={onPress} style={styles.link}>
+      <Text
+        variant="caption"
+        color="textSecondary"
+        align="center"
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        style={styles.linkLabel}
+      >
+        {label}
+      </Text>
+      {hasChevron && <Icon icon={ChevronRight} size={14} color="textSecondary" />}
+    </Touchable>
   );
 }
 

@@ -53,6 +53,7 @@ export function ReviewBar({
         <Button
           variant="secondary"
           label={t('revise.noHints.action')}
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
           onPress={navigateBack}
           style={styles.backButton}
         />
@@ -72,6 +73,7 @@ export function ReviewBar({
       <Button
         variant={hasHints ? 'primary' : 'secondary'}
         label={t(hasHints ? 'revise.reviewHints' : 'revise.showAllCategories')}
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         onPress={hasHints ? onReview : onClearFilter}
         style={styles.button}
       />

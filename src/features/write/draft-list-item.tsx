@@ -9,7 +9,7 @@ import { getEditorRoute } from '@/providers/routes';
 import type { DraftListEntry } from '@/storage/piece-repository';
 import { IconButton } from '@/ui/icon-button';
 import { Text } from '@/ui/text';
-import { RADII } from '@/ui/theme';
+import { MAX_BAR_FONT_SCALE, RADII } from '@/ui/theme';
 import { createThemedStyles } from '@/ui/theme-context';
 import { Touchable } from '@/ui/touchable';
 
@@ -42,7 +42,7 @@ export function DraftListItem({ draft, editedTime, onOpenMenu }: DraftListItemPr
           <Text variant="heading" numberOfLines={1} style={styles.fill}>
             {title}
           </Text>
-          <Text variant="caption" color="textSecondary">
+          <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
             {editedTime}
           </Text>
         </View>

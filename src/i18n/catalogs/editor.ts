@@ -10,14 +10,14 @@ export const editorCatalog = defineCatalog({
     status: { saved: 'Saved', saving: 'Saving', failed: 'Not saved' },
     emptySlots: 'To finish, fill in: {{labels}}',
     willReturnToDraft: 'A slot is empty. If you leave now, this piece becomes a draft again.',
-    readyToFinish: 'When it is all there, read it once more and finish it.',
+    readyToFinish: 'All there? Read it once more, then finish.',
     finishPiece: 'Finish this piece',
     deletePiece: 'Delete piece',
     showExample: 'Example',
     example: { title: 'Tips and example', showWhole: 'Read the whole example' },
     openings: {
       title: 'Model openings',
-      description: 'See how others began. Tap a sentence to read on.',
+      description: 'See how others began. Tap one to read on.',
       showOthers: 'Show others',
     },
     bar: {
