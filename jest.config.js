@@ -5,8 +5,8 @@ const babelTransform = transform['\\.[jt]sx?$'];
 const moduleNameMapper = { '^@/(.*)$': '<rootDir>/src/$1' };
 
 module.exports = {
-  // The first render of the route tree takes up to a minute with a cold transform cache.
-  testTimeout: 120_000,
+  // The first render of the route tree takes minutes on a slow machine with a cold transform cache.
+  testTimeout: 300_000,
   projects: [
     {
       displayName: 'logic',

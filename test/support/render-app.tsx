@@ -1,4 +1,4 @@
-import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+import { act, cleanup, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 import { ScrollView, View } from 'react-native';
 
 import { AppProviders } from '@/providers/app-providers';
@@ -12,7 +12,9 @@ const ROW_HEIGHT = 50;
 
 const measuredViews = new WeakSet();
 
-afterEach(() => {
+afterEach(async () => {
+  // Unmounting starts timers, such as React Query's cache expiry, which must not be real ones.
+  await act(async () => cleanup());
   jest.clearAllTimers();
   jest.useRealTimers();
 });
