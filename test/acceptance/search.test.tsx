@@ -54,6 +54,14 @@ test('opens the Editor at the match in the stored text', async () => {
   });
 });
 
+test('opens a piece at its start when only its title matches', async () => {
+  const { pieceId } = await enterQuery('장마');
+
+  await pressButton(/장마/);
+
+  expect(screen).toHaveSearchParams({ pieceId, slotKey: 'opening-scene', start: '0', end: '0' });
+});
+
 test('opens a work that matches by title', async () => {
   const { workId } = await enterQuery('정류장');
 
