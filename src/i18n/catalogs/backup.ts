@@ -3,9 +3,9 @@ import { defineCatalog } from '../define-catalog';
 export const backupCatalog = defineCatalog({
   en: {
     title: 'Backup and restore',
-    heading: 'The only way to a new phone',
+    heading: 'Keep a copy in one file',
     introduction:
-      'Your writing is only on this device. It is not in your iCloud or Google backup, so keep a backup file somewhere safe.',
+      'Your writing is only on this device, not in your iCloud or Google backup. A backup file is the only way to a new phone.',
     create: {
       title: 'Make a backup file',
       included: 'Holds every piece and work, learning records and settings',
