@@ -106,3 +106,16 @@ test('returns to a hint whose dismissal fails, and says so', async () => {
   expect(screen.getByRole('heading', { name: /금일/ })).toBeOnTheScreen();
   expect(screen.getByRole('alert')).toHaveTextContent(/could not be saved/);
 });
+
+test('undoes a replacement while an earlier Undo is being written', async () => {
+  const { services } = await openSecondOfThreeHints();
+  services.disk.state = 'slow';
+  await pressButton(REPLACE_LABEL);
+  await pressButton('Undo');
+  await advanceTime(DOUBLE_TAP_INTERVAL_MS);
+  await pressButton(REPLACE_LABEL);
+
+  await pressButton('Undo');
+
+  expect(getHighlightedTexts()).toContain('금일은');
+});

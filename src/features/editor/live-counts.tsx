@@ -40,37 +40,39 @@ export function LiveCounts({ session }: { session: PieceSession }): ReactNode {
   const slots = useThrottledSlots(session);
   const text = slots.map((slot) => slot.text).join('\n');
   const characterCount = countCharacters(text);
-  const labels = [
-    t('editor.bar.characters', { characterCount }),
-    t('common.manuscriptPages', { pageCount: countManuscriptPages(characterCount) }),
-    t('editor.bar.withoutSpaces', { characterCount: countCharactersWithoutSpaces(text) }),
-  ];
+  const pageCount = countManuscriptPages(characterCount);
+  const withoutSpaces = t('editor.bar.withoutSpaces', {
+    characterCount: countCharactersWithoutSpaces(text),
+  });
 
   return (
     <View accessible style={styles.counts}>
-      {labels.map((label, index) => (
-        <Text
-          key={index}
-          variant="caption"
-          scale={0.85}
-          color="textSecondary"
-          adjustsFontSizeToFit
-          numberOfLines={1}
-          maxFontSizeMultiplier={1.1}
-        >
-          {label}
-        </Text>
-      ))}
+      <View style={styles.row}>
+        <CountText label={t('editor.bar.characters', { characterCount })} />
+        <CountText label={t('common.manuscriptPages', { pageCount })} />
+      </View>
+      <CountText label={withoutSpaces} />
     </View>
   );
 }
 
+function CountText({ label }: { label: string }): ReactNode {
+  return (
+    <Text
+      variant="caption"
+      scale={0.85}
+      color="textSecondary"
+      align="right"
+      adjustsFontSizeToFit
+      numberOfLines={1}
+      maxFontSizeMultiplier={1.1}
+    >
+      {label}
+    </Text>
+  );
+}
+
 const styles = StyleSheet.create({
-  counts: {
-    flex: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'flex-end',
-    columnGap: 8,
-  },
+  counts: { flex: 1 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', columnGap: 8 },
 });

@@ -6,7 +6,7 @@ import type { Hint } from '@/domain/revise/hint';
 import { findReplacement, type Replacement } from '@/domain/style/find-replacement';
 import { normalizeText } from '@/domain/text/normalize-text';
 import { Text, TextSpan } from '@/ui/text';
-import { FONTS, RADII } from '@/ui/theme';
+import { FONTS, MAX_BAR_FONT_SCALE, RADII } from '@/ui/theme';
 import { useTheme } from '@/ui/theme-context';
 import { Touchable } from '@/ui/touchable';
 
@@ -42,7 +42,7 @@ export function ReplacementButton({ hint, onReplace }: ReplacementButtonProps): 
         {!isRemoval && <TextSpan style={styles.after}>{` → ${after}`}</TextSpan>}
       </Text>
       <View style={[styles.badge, { backgroundColor: colors[hint.category] }]}>
-        <Text variant="captionStrong" color="background">
+        <Text variant="captionStrong" color="background" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
           {t(isRemoval ? 'revise.hint.remove' : 'revise.hint.replace')}
         </Text>
       </View>

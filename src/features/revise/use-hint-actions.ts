@@ -15,6 +15,9 @@ import { useShowToast } from '@/ui/toast';
 
 import type { Dismissals } from './use-dismissals';
 
+/** A second call concerns another hint, so a slow write must not drop it. */
+const OVERLAPPING = { allowsOverlap: true };
+
 export interface HintActions {
   dismissHint(hint: Hint): void;
   disableRule(ruleId: string): void;
@@ -39,18 +42,19 @@ export function useHintActions(
     offerUndo(t('revise.hint.dismissed'), () => setDismissed(hint, false));
   }
 
-  const enableRuleAction = useAction((ruleId: string) =>
-    setRuleEnabled(services, { ruleId, isEnabled: true }),
+  const enableRuleAction = useAction(
+    (ruleId: string) => setRuleEnabled(services, { ruleId, isEnabled: true }),
+    OVERLAPPING,
   );
   const disableRuleAction = useAction(async (ruleId: string) => {
     await setRuleEnabled(services, { ruleId, isEnabled: false });
     offerUndo(t('revise.hint.ruleDisabled'), () => enableRuleAction.run(ruleId));
-  });
+  }, OVERLAPPING);
 
   const undoChangeAction = useAction(async (change: SlotChange) => {
     const outcome = await undoSlotChange(services.pieceSessions, change);
     if (outcome === 'conflict') showToast({ message: t('revise.hint.undoConflict') });
-  });
+  }, OVERLAPPING);
   function replaceText(hint: Hint, replacement: Replacement): void {
     const change = replaceInParagraph(session, hint.paragraph, replacement);
     if (change) offerUndo(t('revise.hint.replaced'), () => undoChangeAction.run(change));

@@ -42,7 +42,7 @@ export const shellCatalog = defineCatalog({
     },
     renderFailed: {
       title: '화면이 잠시 멈췄어요',
-      description: '저장한 글은 그대로 있어요. 처음 화면에서 이어 가세요.',
+      description: '저장한 글은 그대로 있어요.\n처음 화면에서 이어 가세요.',
       action: '처음 화면으로',
     },
   },
