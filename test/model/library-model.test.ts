@@ -80,7 +80,7 @@ function expectValidWorks({ activeWorks, activePieces, texts }) {
     const workPieces = activePieces.filter(({ workId }) => workId === work.id);
     expect(workPieces.map(({ orderIndex }) => orderIndex)).toEqual([...workPieces.keys()]);
     expect(new Set(workPieces.map(({ genre }) => genre))).toEqual(new Set([work.genre]));
-    if (work.genre === 'poem') expect(workPieces).toHaveLength(1);
+    if (work.genre === 'poem') expect(workPieces).toMatchObject([{ displayTitle: work.title }]);
   }
   for (const piece of activePieces.filter(
     ({ workId, status }) => workId !== null || status === 'finished',

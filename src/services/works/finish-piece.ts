@@ -28,7 +28,8 @@ async function attachPiece(
   const updatedAt = toTimestamp(now);
   const workId = target.kind === 'existing' ? target.workId : generateId();
   if (target.kind === 'new') {
-    const title = parseWorkTitle(target.title);
+    // A poem and its work share one title.
+    const title = parseWorkTitle(piece.genre === 'poem' ? piece.displayTitle : target.title);
     await insertWork(connection, {
       id: workId,
       title,
