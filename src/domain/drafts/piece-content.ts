@@ -4,8 +4,8 @@ import { isBlank } from '../text/blank-text';
 import { countCharacters } from '../text/count-characters';
 
 export interface SlotText {
-  slotKey: SlotKey;
-  text: string;
+  readonly slotKey: SlotKey;
+  readonly text: string;
 }
 
 /** What the writer typed, unchanged. `slots` holds every slot of the skeleton, in order. */

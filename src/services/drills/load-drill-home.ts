@@ -19,9 +19,11 @@ export async function loadDrillHome(
   skippedDrillIds: readonly string[],
 ): Promise<DrillHomeData> {
   const histories = await loadDrillHistories(connection);
+  const passedHistories = histories.filter(({ lastPassedAt }) => lastPassedAt !== null);
+  const passedDrillIds = new Set(passedHistories.map(({ drill }) => drill.id));
   const flagCounts = await sumFlagCountsByTechnique(connection);
   return {
-    techniques: await loadTechniqueProgress(connection),
+    techniques: await loadTechniqueProgress(connection, passedDrillIds),
     dailyDrills: selectDrills({ histories, flagCounts, skippedDrillIds }),
     passedTodayCount: (await getDailyLog(connection, today)).drillsDone,
   };

@@ -1,11 +1,11 @@
-import type { DrillTechnique } from '@/domain/drills/drill-technique';
+import { DRILL_TECHNIQUES, type DrillTechnique } from '@/domain/drills/drill-technique';
 import { selectDrills } from '@/domain/drills/select-drills';
 import type { SessionPlan } from '@/domain/drills/session-state';
 import type { Connection } from '@/storage/database';
+import { getAccuracyByTechnique } from '@/storage/drill-attempt-repository';
 import { sumFlagCountsByTechnique } from '@/storage/flag-count-repository';
 
 import { loadDrillHistories } from './load-drill-histories';
-import { loadTechniqueProgress } from './load-technique-progress';
 
 /** Plans a session. Without `technique`, it holds Drill home's `dailyDrills`. */
 export async function loadSessionPlan(
@@ -14,7 +14,7 @@ export async function loadSessionPlan(
   skippedDrillIds: readonly string[],
 ): Promise<SessionPlan> {
   const histories = await loadDrillHistories(connection);
-  const progress = await loadTechniqueProgress(connection);
+  const accuracyByTechnique = await getAccuracyByTechnique(connection);
   const selectedDrills = selectDrills({
     histories: histories.filter(({ drill }) => !technique || drill.technique === technique),
     flagCounts: await sumFlagCountsByTechnique(connection),
@@ -22,8 +22,6 @@ export async function loadSessionPlan(
   });
   return {
     drills: selectedDrills.map(({ drill }) => drill),
-    lessonTechniques: progress
-      .filter(({ accuracy }) => accuracy === null)
-      .map((entry) => entry.technique),
+    lessonTechniques: DRILL_TECHNIQUES.filter((key) => accuracyByTechnique.get(key) === null),
   };
 }

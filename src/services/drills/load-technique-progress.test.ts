@@ -1,7 +1,7 @@
 import { getDrills } from '@/catalog/drills';
 
+import { readGrowth } from '../../../test/support/progress-fixtures';
 import { createTestServices } from '../../../test/support/test-services';
-import { loadTechniqueProgress } from './load-technique-progress';
 import { submitAnswer } from './submit-answer';
 
 const [drill] = getDrills();
@@ -12,7 +12,7 @@ async function loadProgressAfter(answers) {
     services.clock.addTime({ minutes: 1 });
     await submitAnswer(services, drill, answer);
   }
-  return services.database.read(loadTechniqueProgress);
+  return (await readGrowth(services)).techniques;
 }
 
 test('totals the 405 drills', async () => {

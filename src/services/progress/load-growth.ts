@@ -9,7 +9,8 @@ import { getSettings } from '@/storage/settings-repository';
 import { loadTechniqueProgress } from '../drills/load-technique-progress';
 import { loadProgressTotals, type ProgressTotals } from './load-progress-totals';
 
-export interface GrowthData extends ProgressTotals {
+export interface GrowthData extends Omit<ProgressTotals, 'passedDrillIds'> {
+  passedDrillCount: number;
   streak: number;
   calendarDays: CalendarDay[];
   todayLog: DailyLog;
@@ -19,12 +20,14 @@ export interface GrowthData extends ProgressTotals {
 
 export async function loadGrowth(connection: Connection, today: string): Promise<GrowthData> {
   const goalMetDates = await listGoalMetDates(connection);
+  const { passedDrillIds, ...totals } = await loadProgressTotals(connection);
   return {
-    ...(await loadProgressTotals(connection)),
+    ...totals,
+    passedDrillCount: passedDrillIds.size,
     streak: computeStreak(goalMetDates, today),
     calendarDays: listCalendarDays(goalMetDates, today),
     todayLog: await getDailyLog(connection, today),
     dailyGoal: (await getSettings(connection)).dailyGoal,
-    techniques: await loadTechniqueProgress(connection),
+    techniques: await loadTechniqueProgress(connection, passedDrillIds),
   };
 }

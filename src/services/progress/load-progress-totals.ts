@@ -4,7 +4,7 @@ import { findPassedDrillIds } from '@/storage/drill-attempt-repository';
 import { getWritingTotals, type WritingTotals } from '@/storage/writing-totals-repository';
 
 export interface ProgressTotals extends WritingTotals {
-  passedDrillCount: number;
+  passedDrillIds: ReadonlySet<string>;
   /** Finished pieces plus distinct passed drills. It decides the title. */
   pointCount: number;
 }
@@ -12,6 +12,6 @@ export interface ProgressTotals extends WritingTotals {
 export async function loadProgressTotals(connection: Connection): Promise<ProgressTotals> {
   const totals = await getWritingTotals(connection);
   const drillIds = getDrills().map(({ id }) => id);
-  const passedDrillCount = (await findPassedDrillIds(connection, drillIds)).size;
-  return { ...totals, passedDrillCount, pointCount: totals.finishedPieceCount + passedDrillCount };
+  const passedDrillIds = await findPassedDrillIds(connection, drillIds);
+  return { ...totals, passedDrillIds, pointCount: totals.finishedPieceCount + passedDrillIds.size };
 }
