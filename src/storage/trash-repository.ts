@@ -1,23 +1,9 @@
-import {
-  and,
-  count,
-  eq,
-  exists,
-  isNotNull,
-  notExists,
-  or,
-  sql,
-  type SQLWrapper,
-} from 'drizzle-orm';
+import { and, count, eq, exists, isNotNull, isNull, notExists, or, sql } from 'drizzle-orm';
 
 import type { TrashItem } from '@/domain/trash';
 
 import type { Connection } from './database';
 import { detachedPieces, pieces, works } from './schema';
-
-function selectDetachedPiecesOfWork(connection: Connection): SQLWrapper {
-  return connection.select().from(detachedPieces).where(eq(detachedPieces.workId, works.id));
-}
 
 function listTrashedPieces(connection: Connection): Promise<TrashItem[]> {
   return connection
@@ -37,8 +23,13 @@ function listTrashedPieces(connection: Connection): Promise<TrashItem[]> {
     .where(and(isNotNull(pieces.deletedAt), eq(pieces.isDeletedWithWork, false)));
 }
 
-/** A work that only followed its last piece is not an item: restoring that piece restores it. */
+/** Omits a work that would be restored with no piece, such as one trashed with its last piece. */
 function listTrashedWorks(connection: Connection): Promise<TrashItem[]> {
+  const returnedDrafts = connection
+    .select({ id: pieces.id })
+    .from(detachedPieces)
+    .innerJoin(pieces, eq(pieces.id, detachedPieces.pieceId))
+    .where(and(eq(detachedPieces.workId, works.id), isNull(pieces.deletedAt)));
   return connection
     .select({
       kind: sql<'work'>`'work'`,
@@ -53,12 +44,7 @@ function listTrashedWorks(connection: Connection): Promise<TrashItem[]> {
     })
     .from(works)
     .leftJoin(pieces, and(eq(pieces.workId, works.id), eq(pieces.isDeletedWithWork, true)))
-    .where(
-      and(
-        isNotNull(works.deletedAt),
-        or(isNotNull(pieces.id), exists(selectDetachedPiecesOfWork(connection))),
-      ),
-    )
+    .where(and(isNotNull(works.deletedAt), or(isNotNull(pieces.id), exists(returnedDrafts))))
     .groupBy(works.id);
 }
 
@@ -101,7 +87,9 @@ export async function deleteUnreferencedWorks(connection: Connection): Promise<v
       and(
         isNotNull(works.deletedAt),
         notExists(connection.select().from(pieces).where(eq(pieces.workId, works.id))),
-        notExists(selectDetachedPiecesOfWork(connection)),
+        notExists(
+          connection.select().from(detachedPieces).where(eq(detachedPieces.workId, works.id)),
+        ),
       ),
     );
 }

@@ -9,7 +9,7 @@ import { type PieceRow, updatePiece } from '@/storage/piece-repository';
 import { insertRevision } from '@/storage/revision-repository';
 import { getPieceContent } from '@/storage/slot-text-repository';
 
-import { deriveContentColumns, storePieceContent } from '../pieces/store-piece-content';
+import { storePieceContent } from '../pieces/store-piece-content';
 import { exemptSentences } from '../progress/credit-sentences';
 
 /** `replaced`: the backup's text was newer. `kept`: the device's text was newer. */

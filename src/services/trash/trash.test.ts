@@ -116,3 +116,12 @@ test('leaves no text of a purged work in the database file', async () => {
 
   expect(Buffer.from(services.driver.exportFile()).includes('비밀 이야기')).toBe(false);
 });
+
+test('omits a work from the trash while all its returned drafts are in the trash', async () => {
+  const { services, workId, pieceIds } = await createNovel(['가']);
+  await trashWork(services, workId, 'return-to-drafts');
+
+  await trashPiece(services, pieceIds[0]);
+
+  expect(await services.database.read(listTrashItems)).toMatchObject([{ kind: 'piece' }]);
+});
