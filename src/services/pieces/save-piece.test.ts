@@ -32,7 +32,8 @@ test.each([
   '%i minutes after the previous save, records the revisions %j',
   async (minutes, expectedReasons) => {
     const services = await createTestServices();
-    const pieceId = await createCompleteDraft(services, 'free', '메모');
+    const pieceId = await createDraft(services, { genre: 'free' });
+    await saveSlotTexts(services, pieceId, ['처음 쓴 글']);
     services.clock.addTime({ minutes });
 
     await saveSlotTexts(services, pieceId, ['고친 글']);
@@ -108,4 +109,16 @@ test('keeps a draft whose text was deleted', async () => {
   session.setSlotText('body', '');
 
   expect(await services.pieceSessions.release(session)).toBe('unchanged');
+});
+
+test('keeps the imported text as a revision before its first edit', async () => {
+  const services = await createTestServices();
+  const pieceId = await createCompleteDraft(services, 'free', '메모');
+
+  await saveSlotTexts(services, pieceId, ['고친 글']);
+
+  const revisions = await services.database.read((connection) =>
+    listRevisions(connection, pieceId),
+  );
+  expect(revisions).toMatchObject([{ reason: 'pause', characterCount: '메모 문장 1이다.'.length }]);
 });

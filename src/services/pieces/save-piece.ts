@@ -32,7 +32,9 @@ export function savePiece(
     const previousContent = await getPieceContent(connection, piece);
 
     // `updatedAt` is in the future after a restore from a device whose clock is ahead.
-    if (Math.abs(now.toMillis() - Date.parse(piece.updatedAt)) >= MIN_PAUSE_MS) {
+    const followsPause = Math.abs(now.toMillis() - Date.parse(piece.updatedAt)) >= MIN_PAUSE_MS;
+    const isFirstEditOfImport = piece.updatedAt === piece.createdAt && piece.lastSlotKey === null;
+    if (followsPause || isFirstEditOfImport) {
       await recordRevision(connection, { pieceId, reason: 'pause', content: previousContent }, now);
     }
     for (const snapshot of deletionSnapshots) {
