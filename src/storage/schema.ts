@@ -55,8 +55,8 @@ export const slotTexts = sqliteTable(
       .notNull()
       .references(() => pieces.id, CASCADE),
     slotKey: text({ enum: SLOT_KEYS }).notNull(),
-    // Precedes `text`, so that a search does not read the overflow pages of both columns.
-    searchText: text().notNull(),
+    /** `null` when it would equal `text`. It comes first, so that a search reads only one of them. */
+    searchText: text(),
     text: text().notNull(),
   },
   (table) => [primaryKey({ columns: [table.pieceId, table.slotKey] })],

@@ -22,6 +22,10 @@ export interface PieceHit
   slotKey: SlotKey | null;
 }
 
+function selectSearchText(slots: Record<'searchText' | 'text', SQLWrapper>): SQL {
+  return sql`coalesce(${slots.searchText}, ${slots.text})`;
+}
+
 /** Unlike `LIKE`, `instr` has no wildcard to escape. */
 function containsTerm(column: SQLWrapper, searchTerm: string): SQL {
   return sql`instr(${column}, ${searchTerm}) > 0`;
@@ -43,7 +47,7 @@ function selectFirstMatchingSlotKey(connection: Connection, searchTerm: string):
   return connection
     .select({ slotKey: slots.slotKey })
     .from(slots)
-    .where(and(eq(slots.pieceId, pieces.id), containsTerm(slots.searchText, searchTerm)))
+    .where(and(eq(slots.pieceId, pieces.id), containsTerm(selectSearchText(slots), searchTerm)))
     .orderBy(sql`case ${slots.slotKey} ${sql.join(slotIndexCases, sql` `)} end`)
     .limit(1);
 }
@@ -52,7 +56,7 @@ function selectFirstMatchingSlotKey(connection: Connection, searchTerm: string):
 export function searchPieces(connection: Connection, searchTerm: string): Promise<PieceHit[]> {
   const firstSlotKey = selectFirstMatchingSlotKey(connection, searchTerm);
   const { before, after } = CONTEXT_LENGTHS;
-  const excerptStart = sql`max(1, instr(${slotTexts.searchText}, ${searchTerm}) - ${before})`;
+  const excerptStart = sql`max(1, instr(${selectSearchText(slotTexts)}, ${searchTerm}) - ${before})`;
   const excerptLength = before + Array.from(searchTerm).length + after;
   const selectExcerpt = (column: SQLWrapper, length: number): SQL<string> =>
     sql`coalesce(substr(${column}, ${excerptStart}, ${length}), '')`;
@@ -67,7 +71,7 @@ export function searchPieces(connection: Connection, searchTerm: string): Promis
       excerpt: pieces.excerpt,
       workTitle: works.title,
       slotKey: slotTexts.slotKey,
-      searchExcerpt: selectExcerpt(slotTexts.searchText, excerptLength),
+      searchExcerpt: selectExcerpt(selectSearchText(slotTexts), excerptLength),
       storedExcerpt: selectExcerpt(slotTexts.text, excerptLength + STORED_EXCERPT_MARGIN),
     })
     .from(pieces)

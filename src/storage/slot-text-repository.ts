@@ -42,9 +42,13 @@ export async function upsertSlotTexts(
   slots: readonly SlotText[],
 ): Promise<void> {
   if (slots.length === 0) return;
+  const rows = slots.map(({ slotKey, text }) => {
+    const searchText = toSearchText(text);
+    return { pieceId, slotKey, text, searchText: searchText === text ? null : searchText };
+  });
   await connection
     .insert(slotTexts)
-    .values(slots.map((slot) => ({ pieceId, ...slot, searchText: toSearchText(slot.text) })))
+    .values(rows)
     .onConflictDoUpdate({
       target: [slotTexts.pieceId, slotTexts.slotKey],
       set: { text: sql`excluded.text`, searchText: sql`excluded.search_text` },

@@ -114,7 +114,7 @@ CREATE TABLE `settings` (
 CREATE TABLE `slot_texts` (
 	`piece_id` text NOT NULL,
 	`slot_key` text NOT NULL,
-	`search_text` text NOT NULL,
+	`search_text` text,
 	`text` text NOT NULL,
 	PRIMARY KEY(`piece_id`, `slot_key`),
 	FOREIGN KEY (`piece_id`) REFERENCES `pieces`(`id`) ON UPDATE no action ON DELETE cascade
