@@ -37,7 +37,7 @@ export const reviseCatalog = defineCatalog({
       disableRule: 'Turn off rule',
       ruleDisabled: 'Rule turned off for all pieces',
     },
-    edit: { input: 'Paragraph', status: 'Saved as you type' },
+    edit: { input: 'Paragraph', status: 'Editing this paragraph' },
     list: {
       open: 'Hint list',
       close: 'Show text',
@@ -96,7 +96,7 @@ export const reviseCatalog = defineCatalog({
       disableRule: '이 규칙 끄기',
       ruleDisabled: '모든 글에서 이 규칙을 껐어요',
     },
-    edit: { input: '문단', status: '고치는 대로 저장해요' },
+    edit: { input: '문단', status: '이 문단을 고치는 중' },
     list: {
       open: '힌트 목록',
       close: '글 보기',
