@@ -61,7 +61,7 @@ test('lists a revision with its time, reason and length, and states the retentio
 });
 
 test('explains when revisions are taken while there is none', async () => {
-  await openHistoryAfterEdit('첫 줄', '첫 줄이다.');
+  await openHistoryAfterEdit('', '첫 줄이다.');
 
   expect(screen.getByText('No revisions yet')).toBeOnTheScreen();
 });
