@@ -81,6 +81,8 @@ function SheetSurface({
           activeOffsetY={[-16, 16]}
           backgroundComponent={null}
           enableOverDrag={false}
+          // Removes the padding below the sheet that over-dragging would reveal.
+          overDragResistanceFactor={0}
           enablePanDownToClose
           handleComponent={null}
           onClose={onClose}

@@ -1,5 +1,6 @@
 import type { LegendListMetrics, LegendListRef } from '@legendapp/list/react-native';
 import { type RefObject, useRef } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import type { ReaderParagraph } from '@/domain/literature/reader-paragraphs';
 import type { ScrollAnchor } from '@/domain/literature/scroll-anchors';
@@ -28,6 +29,7 @@ export function useReaderScroll(
   paragraphs: readonly ReaderParagraph[],
 ): ReaderScroll {
   const headerHeightRef = useRef(0);
+  const isMotionReduced = useReducedMotion();
 
   function findParagraphIndex(bodyOffset: number): number {
     return paragraphs.findIndex((paragraph) => bodyOffset < paragraph.end);
@@ -98,7 +100,7 @@ export function useReaderScroll(
         index: Math.floor((index + lastIndex) / 2),
         viewPosition,
         viewOffset: visibleHeight / 2 - viewPosition * list.scrollLength,
-        animated: false,
+        animated: isMounted && !isMotionReduced,
       });
     },
   };

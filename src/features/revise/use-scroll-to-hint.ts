@@ -1,5 +1,6 @@
 import type { LegendListRef } from '@legendapp/list/react-native';
 import { type RefObject, useEffect, useState } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import type { SpanLayout } from './span-measurer';
 
@@ -20,20 +21,23 @@ export function useScrollToHint(
   selectedHintId: string | null,
   bottomMargin: number,
 ): (layout: HintLayout) => void {
+  const isMotionReduced = useReducedMotion();
   const [layout, setLayout] = useState<HintLayout>();
 
   useEffect(() => {
     const list = listRef.current;
     if (!list || layout?.hintId !== selectedHintId) return;
+    const { start, end } = list.getState();
+    // Scrolling up or far measures new rows, and the offset correction would stop an animation.
+    const startsInViewport = start < layout.rowIndex && layout.rowIndex <= end;
     void list.scrollIndexIntoView({
-      // The list's offset corrections for an earlier scroll would stop an animation halfway.
-      animated: false,
+      animated: startsInViewport && !isMotionReduced,
       index: layout.rowIndex,
       itemOffset: layout.firstLineBottom,
       itemLength: layout.lastLineBottom - layout.firstLineBottom,
       viewportMargin: { start: TOP_MARGIN, end: bottomMargin },
     });
-  }, [listRef, layout, selectedHintId, bottomMargin]);
+  }, [listRef, layout, selectedHintId, bottomMargin, isMotionReduced]);
 
   return setLayout;
 }
