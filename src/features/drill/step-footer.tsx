@@ -1,9 +1,9 @@
-import { type ReactNode, useEffect, useState } from 'react';
+import type { ReactNode } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { Button } from '@/ui/button';
 import { useContentPadding } from '@/ui/use-content-padding';
-import { DOUBLE_TAP_INTERVAL_MS } from '@/ui/use-double-tap-guard';
+import { useDoubleTapGuard } from '@/ui/use-double-tap-guard';
 
 interface StepAction {
   label: string;
@@ -23,18 +23,10 @@ interface StepFooterProps {
  */
 export function StepFooter({ primaryAction, secondaryAction, style }: StepFooterProps): ReactNode {
   const contentPadding = useContentPadding(12);
-  const [isInteractive, setIsInteractive] = useState(false);
-
-  useEffect(() => {
-    const timer = setTimeout(() => setIsInteractive(true), DOUBLE_TAP_INTERVAL_MS);
-    return () => clearTimeout(timer);
-  }, []);
+  const { isLocked } = useDoubleTapGuard({ startsLocked: true });
 
   return (
-    <View
-      pointerEvents={isInteractive ? 'auto' : 'none'}
-      style={[styles.footer, contentPadding, style]}
-    >
+    <View pointerEvents={isLocked ? 'none' : 'auto'} style={[styles.footer, contentPadding, style]}>
       {secondaryAction && (
         <Button variant="secondary" {...secondaryAction} style={styles.secondaryButton} />
       )}
