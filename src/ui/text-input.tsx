@@ -48,13 +48,14 @@ export function TextInput({
   scale,
   style,
   onChangeText,
+  onFocus,
   ...props
 }: TextInputProps): ReactNode {
   const { colors, colorScheme } = useTheme();
   const { fontScale } = useWindowDimensions();
   const { lineHeight, ...typography } = useTypography({ variant, color, scale });
   const inputRef = useRef<NativeTextInput>(null);
-  const selectionRef = useRef({ start: defaultValue.length, end: defaultValue.length });
+  const selectionRef = useRef<TextSelection | null>(null);
   const { textProps, recordText, sendSelection } = useUncontrolledText(
     defaultValue,
     JSON.stringify([typography, fontScale]),
@@ -82,7 +83,8 @@ export function TextInput({
   useImperativeHandle(ref, () => ({
     focus: focusInput,
     isFocused: () => inputRef.current?.isFocused() ?? false,
-    getSelection: () => selectionRef.current,
+    getSelection: () =>
+      selectionRef.current ?? { start: defaultValue.length, end: defaultValue.length },
     replaceText(text, caretIndex) {
       changeText(text);
       focusInput({ start: caretIndex, end: caretIndex });
@@ -107,6 +109,11 @@ export function TextInput({
         style,
       ]}
       onChangeText={changeText}
+      onFocus={(event) => {
+        // Android reports no selection when the first tap puts the caret at index 0.
+        if (Platform.OS === 'android') selectionRef.current ??= { start: 0, end: 0 };
+        onFocus?.(event);
+      }}
       onSelectionChange={(event) => {
         selectionRef.current = event.nativeEvent.selection;
       }}

@@ -1,22 +1,15 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
-import { Keyboard, TextInput } from 'react-native';
+import { Keyboard, Platform, TextInput } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { getSkeletonSlot } from '@/catalog/skeletons';
 import { getSlotKeys } from '@/domain/skeleton';
-import { createDraft } from '@/services/pieces/create-draft';
 import { changeSettings } from '@/services/settings/change-settings';
 
-import { createSlots, createWork, readSlotTexts } from '../support/library-fixtures';
+import { createWork, readSlotTexts } from '../support/library-fixtures';
+import { openDraft } from '../support/open-draft';
 import { advanceTime, pressButton, relaunchApp, renderApp, typeText } from '../support/render-app';
 import { createTestServices } from '../support/test-services';
-
-async function openDraft(genre, texts = []) {
-  const services = await createTestServices();
-  const pieceId = await createDraft(services, { genre, slots: createSlots(genre, texts) });
-  await renderApp(services, `/piece/${pieceId}`);
-  return { services, pieceId };
-}
 
 test.each([
   ['Essay', ['Opening scene', 'Emerging thought', 'Digging in', 'Reversal', 'Closing']],
@@ -138,6 +131,17 @@ test('puts quotation marks around the selection', async () => {
   await advanceTime(1000);
 
   expect(await readSlotTexts(services, pieceId)).toEqual(['“가자” 하고 말했다.']);
+});
+
+test('inserts a mark at the start after an Android tap that reports no selection', async () => {
+  await openDraft('free', ['눈']);
+  const platformProperty = jest.replaceProperty(Platform, 'OS', 'android');
+  fireEvent(screen.getByLabelText('Body'), 'focus');
+  platformProperty.restore();
+
+  await pressButton('Ellipsis');
+
+  expect(screen.getByLabelText('Body')).toHaveDisplayValue('…눈');
 });
 
 test('moves to the next slot from the accessory bar', async () => {
