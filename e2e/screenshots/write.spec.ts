@@ -50,7 +50,7 @@ test('captures the poem and story Editors', async ({ preview, t }) => {
   await preview.captureScreen('editor-story');
 });
 
-test('captures very long drafts', async ({ page, preview }) => {
+test('captures very long drafts', async ({ page, preview, t }) => {
   await preview.open('/?sample=long');
   await preview.captureScreen('write-long');
   await page
@@ -58,6 +58,11 @@ test('captures very long drafts', async ({ page, preview }) => {
     .first()
     .click();
   await preview.captureScreen('editor-long');
+  await page
+    .getByText(t('editor.sections.divider'))
+    .first()
+    .evaluate((element) => element.scrollIntoView({ block: 'center' }));
+  await preview.captureScreen('editor-section-divider');
 });
 
 test('captures the failure screens', async ({ preview, t }) => {

@@ -14,17 +14,17 @@ import type { PieceSession } from '@/services/pieces/piece-session';
 import { Card } from '@/ui/card';
 import { Icon } from '@/ui/icon';
 import { Text, TextSpan } from '@/ui/text';
-import type { TextInputHandle } from '@/ui/text-input';
 import { createThemedStyles } from '@/ui/theme-context';
 import { Touchable } from '@/ui/touchable';
 
+import type { SectionedInputHandle } from './sectioned-input';
 import { SlotInput } from './slot-input';
 
 const MIN_INPUT_HEIGHT = 62;
 const MIN_SINGLE_INPUT_HEIGHT = 260;
 
 interface SlotCardProps {
-  inputRef: Ref<TextInputHandle>;
+  inputRef: Ref<SectionedInputHandle>;
   session: PieceSession;
   slotKey: SlotKey;
   isActive: boolean;

@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 
 import { getSlotKeys, type SlotKey } from '@/domain/skeleton';
 import type { PieceSession } from '@/services/pieces/piece-session';
-import { TextInput, type TextInputHandle } from '@/ui/text-input';
 
+import { SectionedInput, type SectionedInputHandle } from './sectioned-input';
 import { useInputBinding } from './use-input-binding';
 
 interface SlotInputProps {
-  ref: Ref<TextInputHandle>;
+  ref: Ref<SectionedInputHandle>;
   session: PieceSession;
   slotKey: SlotKey;
   label: string;
@@ -29,19 +29,16 @@ export function SlotInput({
   const isFirstSlot = slotKey === getSlotKeys(session.piece.genre)[0];
 
   return (
-    <TextInput
+    <SectionedInput
       key={binding.key}
       ref={ref}
-      aria-label={label}
-      variant="manuscript"
-      multiline
-      scrollEnabled={false}
+      label={label}
       defaultValue={binding.defaultValue}
       placeholder={isFirstSlot ? t('editor.placeholder') : undefined}
+      minHeight={minHeight}
       onBlur={() => void session.flush()}
       onChangeText={binding.changeText}
       onFocus={onFocus}
-      style={{ minHeight }}
     />
   );
 }

@@ -2,12 +2,13 @@ import { type RefObject, useRef, useState } from 'react';
 import type { LayoutRectangle } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
-import { insertMarks, type Marks } from '@/domain/drafts/insert-marks';
+import type { Marks } from '@/domain/drafts/insert-marks';
 import { getSlotText } from '@/domain/drafts/piece-content';
 import type { SlotKey } from '@/domain/skeleton';
 import type { SlotSelection } from '@/providers/routes';
 import type { PieceSession } from '@/services/pieces/piece-session';
-import type { TextInputHandle } from '@/ui/text-input';
+
+import type { SectionedInputHandle } from './sectioned-input';
 
 /** The distance from the top of the scroll view to the caret after opening. */
 const INITIAL_CARET_OFFSET = 240;
@@ -15,7 +16,7 @@ const INITIAL_CARET_OFFSET = 240;
 interface SlotFocus {
   activeSlotKey: SlotKey | null;
   setActiveSlotKey(slotKey: SlotKey | null): void;
-  registerInput(slotKey: SlotKey, input: TextInputHandle | null): void;
+  registerInput(slotKey: SlotKey, input: SectionedInputHandle | null): void;
   handleSlotLayout(slotKey: SlotKey, layout: LayoutRectangle): void;
   focusSlot(slotKey: SlotKey): void;
   insertMarks(marks: Marks): void;
@@ -40,7 +41,7 @@ export function useSlotFocus(
 ): SlotFocus {
   const [initialSelection] = useState(() => requestedSelection ?? getLastEditSelection(session));
   const [activeSlotKey, setActiveSlotKey] = useState(initialSelection?.slotKey ?? null);
-  const inputsRef = useRef(new Map<SlotKey, TextInputHandle | null>());
+  const inputsRef = useRef(new Map<SlotKey, SectionedInputHandle | null>());
   const hasOpenedRef = useRef(false);
 
   function handleSlotLayout(slotKey: SlotKey, { y, height }: LayoutRectangle): void {
@@ -70,11 +71,7 @@ export function useSlotFocus(
       inputsRef.current.get(slotKey)?.focus({ start: length, end: length });
     },
     insertMarks(marks) {
-      const input = activeSlotKey && inputsRef.current.get(activeSlotKey);
-      if (!input) return;
-      const oldText = getCurrentText(session, activeSlotKey);
-      const { text, caretIndex } = insertMarks(oldText, input.getSelection(), marks);
-      input.replaceText(text, caretIndex);
+      if (activeSlotKey) inputsRef.current.get(activeSlotKey)?.insertMarks(marks);
     },
   };
 }

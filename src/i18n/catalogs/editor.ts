@@ -13,6 +13,12 @@ export const editorCatalog = defineCatalog({
     readyToFinish: 'All there? Read it once more, then finish.',
     finishPiece: 'Finish this piece',
     deletePiece: 'Delete piece',
+    sections: {
+      label: '{{label}}, part {{sectionNumber}} of {{sectionCount}}',
+      divider: 'Long text, shown in parts',
+      join: 'Join',
+      joinLabel: 'Join parts {{firstNumber}} and {{secondNumber}}',
+    },
     showExample: 'Example',
     example: { title: 'Tips and example', showWhole: 'Read the whole example' },
     openings: {
@@ -42,6 +48,12 @@ export const editorCatalog = defineCatalog({
     readyToFinish: '다 썼다면 한 번 더 읽어 보고 완성해요.',
     finishPiece: '이 글 완성하기',
     deletePiece: '글 삭제하기',
+    sections: {
+      label: '{{label}}, {{sectionCount}}개 중 {{sectionNumber}}번째 부분',
+      divider: '긴 글은 나누어 보여요',
+      join: '이어 보기',
+      joinLabel: '{{firstNumber}}번째와 {{secondNumber}}번째 부분 이어 보기',
+    },
     showExample: '예시',
     example: { title: '도움말과 예시', showWhole: '예시 글 전체 읽기' },
     openings: {
