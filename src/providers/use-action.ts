@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useShowToast } from '@/ui/toast';
+import { type Toast, useHideToast, useShowToast } from '@/ui/toast';
 
 interface ActionOptions {
   /** The toast for a rejection. The default says that saving failed. */
@@ -16,17 +16,25 @@ export interface Action<Input> {
   isPending: boolean;
 }
 
-/** Runs an asynchronous user action and shows a toast if it rejects, also after unmounting. */
+/**
+ * Runs an asynchronous user action and shows a toast if it rejects, also after unmounting. A retry
+ * hides that toast.
+ */
 export function useAction<Input = void>(
   performAction: (input: Input) => Promise<unknown>,
   { errorMessage, allowsOverlap = false }: ActionOptions = {},
 ): Action<Input> {
   const { t } = useTranslation();
   const showToast = useShowToast();
+  const hideToast = useHideToast();
+  const failureToastRef = useRef<Toast | null>(null);
   const isRunningRef = useRef(false);
   const { mutate, isPending } = useMutation({
     mutationFn: (input: Input) => performAction(input),
-    onError: () => showToast({ message: errorMessage ?? t('common.actionFailed') }),
+    onError: () => {
+      failureToastRef.current = { message: errorMessage ?? t('common.actionFailed') };
+      showToast(failureToastRef.current);
+    },
     onSettled: () => {
       isRunningRef.current = false;
     },
@@ -35,6 +43,7 @@ export function useAction<Input = void>(
   function run(input: Input): void {
     if (isRunningRef.current && !allowsOverlap) return;
     isRunningRef.current = true;
+    if (failureToastRef.current) hideToast(failureToastRef.current);
     mutate(input);
   }
 

@@ -8,7 +8,7 @@ import {
   findMilestone,
   type Milestone,
 } from '@/services/progress/milestones';
-import { type Toast, useShowToast, useToastState } from '@/ui/toast';
+import { type Toast, useHideToast, useShowToast, useVisibleToast } from '@/ui/toast';
 
 import { useServices } from './services-context';
 import { useDatabaseQuery } from './use-database-query';
@@ -39,7 +39,8 @@ export function useMilestoneToast(): void {
   const today = useToday();
   const isFocused = useIsFocused();
   const showToast = useShowToast();
-  const { visibleToast, hideToast } = useToastState();
+  const hideToast = useHideToast();
+  const visibleToast = useVisibleToast();
   const [announcement, setAnnouncement] = useState<{ milestone: Milestone; toast: Toast }>();
   const { data: milestone } = useDatabaseQuery(['milestone', today], (connection) =>
     findMilestone(connection, today),
@@ -63,6 +64,6 @@ export function useMilestoneToast(): void {
   }, [milestone, canAnnounce]);
 
   useEffect(() => {
-    if (!isFocused && visibleToast === announcement?.toast) hideToast();
-  }, [isFocused, visibleToast, announcement, hideToast]);
+    if (!isFocused && announcement) hideToast(announcement.toast);
+  }, [isFocused, announcement, hideToast]);
 }

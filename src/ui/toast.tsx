@@ -1,4 +1,12 @@
-import { createContext, type ReactNode, use, useEffect, useState } from 'react';
+import {
+  createContext,
+  type Dispatch,
+  type ReactNode,
+  type SetStateAction,
+  use,
+  useEffect,
+  useState,
+} from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import Animated, { FadeInDown } from 'react-native-reanimated';
@@ -26,7 +34,7 @@ export interface Toast {
   action?: { label: string; onPress: () => void };
 }
 
-const SetToastContext = createContext<(toast: Toast | null) => void>(() => undefined);
+const SetToastContext = createContext<Dispatch<SetStateAction<Toast | null>>>(() => undefined);
 const VisibleToastContext = createContext<Toast | null>(null);
 
 /** Returns a function that shows a brief message. A toast outlives its screen and replaces the last. */
@@ -34,10 +42,15 @@ export function useShowToast(): (toast: Toast) => void {
   return use(SetToastContext);
 }
 
-/** For a caller that yields to other toasts. It re-renders whenever the visible toast changes. */
-export function useToastState(): { visibleToast: Toast | null; hideToast: () => void } {
+/** Returns a function that hides `toast` if it is still the visible one. */
+export function useHideToast(): (toast: Toast) => void {
   const setToast = use(SetToastContext);
-  return { visibleToast: use(VisibleToastContext), hideToast: () => setToast(null) };
+  return (toast) => setToast((visibleToast) => (visibleToast === toast ? null : visibleToast));
+}
+
+/** For a caller that yields to other toasts. It re-renders whenever the visible toast changes. */
+export function useVisibleToast(): Toast | null {
+  return use(VisibleToastContext);
 }
 
 export function ToastProvider({ children }: { children: ReactNode }): ReactNode {

@@ -34,6 +34,20 @@ test('shows "Export failed" and keeps the work when the file cannot be written',
   expect(screen.getByText('Story · 2 pieces')).toBeOnTheScreen();
 });
 
+test('hides "Export failed" when a retry succeeds', async () => {
+  const { services, workId } = await createStoryLibrary();
+  await renderApp(services, `/work/${workId}`);
+  services.disk.state = 'full';
+  await pressButton('Export');
+  await pressButton(/^Text/);
+  services.disk.state = 'working';
+  await pressButton('Export');
+
+  await pressButton(/^Text/);
+
+  expect(screen.queryByText('Export failed')).toBeNull();
+});
+
 test('disables Export for a work that holds only drafts', async () => {
   const { services, workId, pieceIds } = await createStoryLibrary(['막차']);
   await saveSlotTexts(services, pieceIds[0], ['한 칸만 남았다.']);
