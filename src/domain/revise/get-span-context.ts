@@ -12,13 +12,15 @@ interface SpanContext {
   after: string;
 }
 
-/** Returns the normalized text of `span`, with up to two words on each side of it. */
+/** Returns the normalized text of `span`, with up to two words on each side and `…` for the rest. */
 export function getSpanContext(text: string, { start, end }: Span): SpanContext {
   const textBefore = normalizeText(text.slice(Math.max(0, start - MAX_CONTEXT_LENGTH), start));
   const textAfter = normalizeText(text.slice(end, end + MAX_CONTEXT_LENGTH));
+  const wordsBefore = LAST_WORDS.exec(textBefore)?.[0] ?? '';
+  const wordsAfter = FIRST_WORDS.exec(textAfter)?.[0] ?? '';
   return {
-    before: LAST_WORDS.exec(textBefore)?.[0] ?? '',
+    before: textBefore.trimStart().length > wordsBefore.length ? `…${wordsBefore}` : wordsBefore,
     text: normalizeText(text.slice(start, end)),
-    after: FIRST_WORDS.exec(textAfter)?.[0] ?? '',
+    after: textAfter.trimEnd().length > wordsAfter.length ? `${wordsAfter}…` : wordsAfter,
   };
 }
