@@ -21,7 +21,7 @@ test('continues typing at the end of a long paste', async ({ page }) => {
 
 test('continues typing at the boundary after a join', async ({ page, preview }) => {
   const input = page.getByRole('textbox', { name: '본문', exact: true });
-  await preview.pressButton(/이어 보기$/);
+  await preview.pressButton(/이어 붙이기$/);
   await expect(input).toBeFocused();
 
   await page.keyboard.type('첫');

@@ -1,10 +1,16 @@
+import { Buffer } from 'node:buffer';
+
+import backup from '../../test/fixtures/backup-v1.json';
 import { test } from '../support/preview-test';
 
 test('captures backup and restore', async ({ page, preview, t }) => {
-  async function chooseFile(filePath: string) {
+  async function chooseFile(content: object) {
     const fileChooser = page.waitForEvent('filechooser');
     await preview.pressButton(t('backup.restore.chooseFile'));
-    await (await fileChooser).setFiles(filePath);
+    const buffer = Buffer.from(JSON.stringify(content));
+    await (
+      await fileChooser
+    ).setFiles({ name: 'backup.json', mimeType: 'application/json', buffer });
   }
 
   await preview.open('/backup');
@@ -14,10 +20,10 @@ test('captures backup and restore', async ({ page, preview, t }) => {
   await preview.pressButton(t('common.back'));
   await preview.pressButton(t('backup.newPhone.link'));
   await preview.captureScreen('restore');
-  await chooseFile('package.json');
+  await chooseFile({ format: 'other-app' });
   await page.getByRole('alert').scrollIntoViewIfNeeded();
   await preview.captureScreen('restore-refused');
-  await chooseFile('test/fixtures/backup-v1.json');
+  await chooseFile({ ...backup, settings: { ...backup.settings, theme: 'system' } });
   await preview.captureScreen('restore-preview');
   await preview.setStandInState('disk', 'full');
   await preview.pressButton(t('backup.restore.confirm'));

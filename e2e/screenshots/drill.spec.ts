@@ -64,5 +64,6 @@ test('captures five passed drills offline', async ({ page, preview, t }) => {
   }
   await preview.captureScreen('drill-summary-offline');
   await preview.pressButton(t('common.done'));
+  await page.getByText(t('growth.milestone.firstGoal')).waitFor();
   await preview.captureScreen('drill-home-done');
 });

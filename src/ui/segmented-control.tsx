@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Text } from './text';
 import { RADII } from './theme';
@@ -7,6 +7,8 @@ import { createThemedStyles } from './theme-context';
 import { Touchable } from './touchable';
 
 const SEGMENT_INSET = 4;
+/** Fits two digits, so that the segments of a grid of numbers have equal widths. */
+const MIN_LABEL_WIDTH = 20;
 
 export interface SegmentedControlProps<Option extends string | number> {
   label: string;
@@ -27,6 +29,7 @@ export function SegmentedControl<Option extends string | number>({
   onChange,
 }: SegmentedControlProps<Option>): ReactNode {
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   // Rounded down, so that a rounding error cannot wrap the last segment of a row.
   const minWidth = `${Math.floor(99 / (columnCount ?? options.length))}%` as const;
   return (
@@ -45,6 +48,7 @@ export function SegmentedControl<Option extends string | number>({
               scale={1.08}
               color={option === value ? 'background' : 'textSecondary'}
               align="center"
+              style={{ minWidth: MIN_LABEL_WIDTH * fontScale }}
             >
               {getOptionLabel(option)}
             </Text>

@@ -24,7 +24,7 @@ export function Touchable({ style, disabled, ...props }: TouchableProps): ReactN
         styles.target,
         style,
         pressed && styles.pressed,
-        disabled && styles.disabled,
+        disabled && !props['aria-busy'] && styles.disabled,
       ]}
       {...props}
     />

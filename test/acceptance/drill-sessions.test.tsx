@@ -51,7 +51,7 @@ test('gives the reasons for today’s five', async () => {
 
 test.each([
   [4, 'Today’s five · 4 passed'],
-  [5, '5 passed today · Five more'],
+  [5, '5 passed · Five more'],
 ])('shows %i drills passed today as "%s"', async (drillCount, expectedTitle) => {
   const services = await createTestServices();
   await passDrills(services, drillCount);

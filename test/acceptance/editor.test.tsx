@@ -115,7 +115,7 @@ test('counts characters with and without spaces, and manuscript pages', async ()
   typeText('Body', '가나 다라 '.repeat(50));
   await advanceTime(200);
 
-  for (const label of ['300 chars', '1.5 pages', '200 no spaces']) {
+  for (const label of ['300 chars', '1.5 pages', '200 w/o spaces']) {
     expect(screen.getByText(label)).toBeOnTheScreen();
   }
 });

@@ -57,7 +57,7 @@ test('lists a revision with its time, reason and length, and states the retentio
   expect(screen.getByRole('button', { name: /Before a large deletion/ })).toHaveTextContent(
     /Today, 9:00\sAM.*5,000 characters.*4,999 more than now/,
   );
-  expect(screen.getByText(/^Every revision stays for 7 days/)).toBeOnTheScreen();
+  expect(screen.getByText(/^All revisions are kept for 7 days/)).toBeOnTheScreen();
 });
 
 test('explains when revisions are taken while there is none', async () => {

@@ -119,7 +119,7 @@ test('imports a complete chapter into a work and finishes it there', async () =>
   await pressButton('More');
   await pressButton('Import a piece');
   await openArrangeStep('Choose file');
-  await pressButton('Fill every slot');
+  await pressButton('Spread over all slots');
   await pressButton('Import and keep writing');
   await pressButton('Finish');
 

@@ -30,7 +30,7 @@ test('saves the pending text when a screen fails to render', async () => {
 test('returns to Write home from the recovery screen', async () => {
   await causeRenderError();
 
-  await pressButton('Start again');
+  await pressButton('Go to home screen');
 
   expect(screen.getByRole('heading', { name: 'Write' })).toBeOnTheScreen();
 });

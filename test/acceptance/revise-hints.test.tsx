@@ -100,7 +100,7 @@ test('shows the label of each slot that has text', async () => {
 test('says so when the text has no hints', async () => {
   await openRevise(['비가 왔다.']);
 
-  expect(screen.getByRole('heading', { name: 'Nothing stands out' })).toBeOnTheScreen();
+  expect(screen.getByRole('heading', { name: 'No hints to review' })).toBeOnTheScreen();
 });
 
 test('opens the hint of a phrase inside a long sentence', async () => {

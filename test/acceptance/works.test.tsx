@@ -34,7 +34,7 @@ describe('the shelf', () => {
     await renderApp(services, '/works');
 
     expect(screen.getByText('1 work · 2 finished pieces')).toBeOnTheScreen();
-    expect(screen.getByText('Story · 2 pieces · 105 characters')).toBeOnTheScreen();
+    expect(screen.getByText('Story · 2 pieces\n105 characters')).toBeOnTheScreen();
   });
 
   test.each([
@@ -105,7 +105,7 @@ describe('Rename', () => {
 describe('Delete work', () => {
   test.each([
     ['deletes its pieces', /^Delete pieces too/, 'No drafts yet'],
-    ['returns its pieces to drafts', /^Return pieces to drafts/, 'Drafts 2'],
+    ['returns its pieces to drafts', /^Return pieces to drafts/, 'Drafts (2)'],
   ])('%s on request', async (_, choice, expectedWriteHomeText) => {
     await openWork();
 

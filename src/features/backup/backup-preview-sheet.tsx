@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import type { Backup } from '@/domain/backup/backup-format';
 import { useDateFormat } from '@/providers/use-date-format';
@@ -54,12 +55,12 @@ export function BackupPreviewSheet({
       title={t('backup.restore.previewTitle')}
       onClose={onClose}
       footer={
-        <>
+        <View style={styles.footer}>
           {hasWriteFailed && !isRestoring && (
             <Notice tone="error" message={t('backup.restore.writeFailed')} />
           )}
           <Button label={t('backup.restore.confirm')} isBusy={isRestoring} onPress={onConfirm} />
-        </>
+        </View>
       }
     >
       <ValueTable rows={rows} />
@@ -69,3 +70,5 @@ export function BackupPreviewSheet({
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ footer: { gap: 12 } });

@@ -66,6 +66,7 @@ function CountText({ label }: { label: string }): ReactNode {
       adjustsFontSizeToFit
       numberOfLines={1}
       maxFontSizeMultiplier={1.1}
+      style={styles.count}
     >
       {label}
     </Text>
@@ -74,5 +75,7 @@ function CountText({ label }: { label: string }): ReactNode {
 
 const styles = StyleSheet.create({
   counts: { flex: 1 },
+  // On a narrow phone the counts wrap to three lines, which must fit the bar.
+  count: { lineHeight: 13 },
   row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', columnGap: 8 },
 });

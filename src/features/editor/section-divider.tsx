@@ -26,7 +26,7 @@ export function SectionDivider({ sectionIndex, onPress }: SectionDividerProps): 
     >
       <View style={styles.rule} />
       <Text variant="caption" color="textSecondary" align="center" style={styles.label}>
-        {t('editor.sections.divider')}{' '}
+        {`${t('editor.sections.divider')} · `}
         <Text variant="captionStrong" color="accent">
           {t('editor.sections.join')}
         </Text>

@@ -84,7 +84,7 @@ export function AnnotationDetails({
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', marginRight: -14 },
+  header: { flexDirection: 'row', alignItems: 'center', marginRight: -14, marginBottom: -12 },
   technique: { flex: 1 },
   // Most notes fit this height, so the previous and next buttons stay under the finger.
   note: { gap: 4, minHeight: 132 },

@@ -22,7 +22,7 @@ interface MarkSheetProps {
 
 export function MarkSheet({ text, mark, onSelectMark, ...sheetProps }: MarkSheetProps): ReactNode {
   return (
-    <InlineSheet contentKey={String(mark.start)} {...sheetProps}>
+    <InlineSheet contentKey={String(mark.start)} maxHeightRatio={0.66} {...sheetProps}>
       {isAnnotation(mark) ? (
         <View style={styles.annotation}>
           <AnnotationDetails text={text} annotation={mark} onSelect={onSelectMark} />

@@ -5,7 +5,7 @@ export const backupCatalog = defineCatalog({
     title: 'Backup and restore',
     heading: 'Keep a copy in one file',
     introduction:
-      'Your writing is only on this device, not in your iCloud or Google backup. A backup file is the only way to a new phone.',
+      'Your writing is only on this device, not in your iCloud or Google backup. Only a backup file can move it to a new phone.',
     create: {
       title: 'Make a backup file',
       included: 'Holds every piece and work, learning records and settings',
@@ -30,18 +30,18 @@ export const backupCatalog = defineCatalog({
         'Nothing on this device is deleted. Where a piece differs, the newer text stays and the older goes to its revision history.',
       chooseFile: 'Choose a backup file',
       previewTitle: 'In this backup',
-      createdAt: 'Made',
+      createdAt: 'Created',
       workCount: 'Works',
       finishedCount: 'Finished pieces',
       draftCount: 'Drafts',
       attemptCount: 'Drill attempts',
-      goalDayCount: 'Days with the goal met',
+      goalDayCount: 'Days you met your goal',
       settingsNote: 'Your settings change to those in the backup.',
       confirm: 'Restore',
       writeFailed: 'The restore failed. Free some storage and try again. Nothing changed.',
       failure: {
         'too-large': 'This file is over 100 MB, so it was not read. Nothing changed.',
-        foreign: 'This is not a backup file of this app. Nothing changed.',
+        foreign: 'This is not a backup file from this app. Nothing changed.',
         truncated:
           'This backup file is cut off or damaged. Copy it to this phone again. Nothing changed.',
         'newer-version':
@@ -72,13 +72,12 @@ export const backupCatalog = defineCatalog({
   },
   ko: {
     title: '백업과 복원',
-    heading: '새 휴대폰으로 가는 하나뿐인 길',
-    introduction:
-      '원고는 이 기기에만 있어요. iCloud나 Google 백업에도 들어가지 않으니, 백업 파일을 안전한 곳에 두세요.',
+    heading: '파일 하나에 담아 둬요',
+    introduction: '원고는 iCloud나 Google에 백업되지 않아요.\n새 휴대폰에는 백업 파일로만 옮겨요.',
     create: {
       title: '백업 파일 만들기',
       included: '모든 글과 작품, 학습 기록, 설정을 담아요',
-      excluded: '지난 원고, 휴지통, 광고 제거는 담지 않아요',
+      excluded: '지난 원고, 휴지통, 구매 내역은 담지 않아요',
       unencrypted: '암호가 없어서 파일만 있으면 누구나 읽어요',
       save: '폴더에 저장',
       share: '파일 공유',

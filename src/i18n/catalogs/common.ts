@@ -20,7 +20,7 @@ export const commonCatalog = defineCatalog({
     loadFailed: {
       gridText: 'Sorry',
       title: 'This could not be loaded',
-      description: 'Your writing is still on this device. Please try again.',
+      description: 'Your writing is still on this device.\nPlease try again.',
     },
     notFound: {
       gridText: 'Blank',
@@ -101,9 +101,9 @@ export const commonCatalog = defineCatalog({
       description: '글은 이 기기에 그대로 있어요. 다시 해 보세요.',
     },
     notFound: {
-      gridText: '빈 자리',
+      gridText: '빈자리',
       title: '찾는 글이 없어요',
-      description: '지운 글은 설정의 휴지통에 30일 동안 남아 있어요.',
+      description: '지운 글은 설정의 휴지통에\n30일 동안 남아 있어요.',
       action: '돌아가기',
     },
     characterCount_other: '{{count, number}}자',

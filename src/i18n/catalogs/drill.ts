@@ -5,7 +5,7 @@ export const drillCatalog = defineCatalog({
     daily: {
       title: 'Today’s five',
       startedTitle: 'Today’s five · {{passedCount}} passed',
-      doneTitle: '{{passedCount}} passed today · Five more',
+      doneTitle: '{{passedCount}} passed · Five more',
       retry: '{{drillCount}} to try again',
       flagged: '{{faults}} in your writing',
       faultCount: '{{drillCount}} on {{fault}}',
@@ -66,7 +66,7 @@ export const drillCatalog = defineCatalog({
     check: {
       passedLabel: 'Met: {{message}}',
       failedLabel: 'Not met: {{message}}',
-      mustContain: { passed: 'Kept every key word', failed: 'Keep these words: {{phrases}}' },
+      mustContain: { passed: 'Kept every key word', failed: 'Keep {{phrases}}' },
       mustNotContain: { passed: 'Removed {{phrases}}', failed: 'Remove or replace {{phrases}}' },
       mustNotCombine: {
         passed: 'Did not use {{phrases}} together',

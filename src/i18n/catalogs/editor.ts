@@ -7,10 +7,10 @@ export const editorCatalog = defineCatalog({
     finish: 'Finish',
     hideKeyboard: 'Hide keyboard',
     placeholder: 'Write your first sentence',
-    status: { saved: 'Saved', saving: 'Saving', failed: 'Not saved' },
+    status: { saved: 'Saved', saving: 'Saving', failed: 'Not\u00A0saved' },
     emptySlots: 'To finish, fill in: {{labels}}',
     willReturnToDraft: 'A slot is empty. If you leave now, this piece becomes a draft again.',
-    readyToFinish: 'All there? Read it once more, then finish.',
+    readyToFinish: 'Done writing? Read it once more, then finish.',
     finishPiece: 'Finish this piece',
     deletePiece: 'Delete piece',
     sections: {
@@ -33,7 +33,7 @@ export const editorCatalog = defineCatalog({
       singleQuotes: 'Single quotation marks',
       ellipsis: 'Ellipsis',
       characters: '{{characterCount, number}} chars',
-      withoutSpaces: '{{characterCount, number}} no spaces',
+      withoutSpaces: '{{characterCount, number}} w/o spaces',
     },
   },
   ko: {
@@ -51,8 +51,8 @@ export const editorCatalog = defineCatalog({
     sections: {
       label: '{{label}}, {{sectionCount}}개 중 {{sectionNumber}}번째 부분',
       divider: '긴 글은 나누어 보여요',
-      join: '이어 보기',
-      joinLabel: '{{firstNumber}}번째와 {{secondNumber}}번째 부분 이어 보기',
+      join: '이어 붙이기',
+      joinLabel: '{{firstNumber}}번째와 {{secondNumber}}번째 부분 이어 붙이기',
     },
     showExample: '예시',
     example: { title: '도움말과 예시', showWhole: '예시 글 전체 읽기' },

@@ -66,7 +66,7 @@ export const growthCatalog = defineCatalog({
       progressLabel: '다음 칭호까지',
       finishedPieces_other: '완성한 글 {{count, number}}편',
       passedDrills_other: '통과한 훈련 {{count, number}}개',
-      invitation: '글 한 편, 훈련 하나마다 올라요',
+      invitation: '완성하고 훈련하면 칭호가 올라요',
     },
     streak: {
       heading_zero: '연속 0일',

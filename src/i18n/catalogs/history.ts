@@ -14,7 +14,7 @@ export const historyCatalog = defineCatalog({
       'backup-restore': 'Set aside by a backup restore',
     },
     retention:
-      'Every revision stays for 7 days. After that the longest of each day stays, and after 90 days the longest of each month. Revisions from finishing or from a backup restore always stay.',
+      'All revisions are kept for 7 days, then the longest one per day, and after 90 days the longest per month. Those saved when you finish a piece or restore a backup are always kept.',
     empty: {
       gridText: 'Safe',
       title: 'No revisions yet',
@@ -52,7 +52,7 @@ export const historyCatalog = defineCatalog({
       'backup-restore': '백업을 복원하며 남긴 원고',
     },
     retention:
-      '7일 동안은 모든 원고를 남겨요. 그 뒤로는 날마다, 90일이 지나면 달마다 가장 긴 원고 하나를 남겨요. 완성한 원고와 백업을 복원하며 남긴 원고는 지우지 않아요.',
+      '7일 동안은 모든 원고를 남겨요. 그 뒤로는 하루에 하나, 90일이 지나면 한 달에 하나씩 가장 긴 원고만 남겨요. 완성할 때나 백업을 복원할 때 남긴 원고는 지우지 않아요.',
     empty: {
       gridText: '첫 원고',
       title: '아직 지난 원고가 없어요',

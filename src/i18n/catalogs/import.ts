@@ -23,7 +23,7 @@ export const importCatalog = defineCatalog({
       'backup-file': 'This is a backup file of this app. Restore it instead.',
       binary: 'This is not a text file. Choose a .txt or .md file, or paste the text here.',
       'not-utf8':
-        'The file is not UTF-8 text. Encodings such as CP949 and UTF-16 cannot be read. Open it, copy the text and paste it here.',
+        'The file is not UTF-8 text, so it cannot be read. Open the file, copy the text and paste it here.',
       unreadable: 'The file could not be read. Choose it again, or paste the text here.',
       'empty-clipboard':
         'There is nothing to paste. Copy your text first, and allow pasting if you are asked.',
@@ -46,12 +46,12 @@ export const importCatalog = defineCatalog({
       currentSlot: 'Current slot',
       movedCount_one: 'Moves this passage',
       movedCount_other: 'Moves {{count, number}} passages',
-      fillAllSlots: 'Fill every slot',
+      fillAllSlots: 'Spread over all slots',
       confirm: 'Import and keep writing',
     },
     discard: {
       title: 'Leave without importing?',
-      message: 'The text that you entered here is not saved yet.',
+      message: 'The text you entered will be lost.',
       confirm: 'Leave',
     },
   },
@@ -76,7 +76,7 @@ export const importCatalog = defineCatalog({
       'backup-file': '글쓰기 공방의 백업 파일이에요. 복원하면 담긴 글을 모두 가져와요.',
       binary: '텍스트 파일이 아니에요. .txt나 .md 파일을 고르거나 글을 붙여 넣어 주세요.',
       'not-utf8':
-        'UTF-8 텍스트가 아니에요. CP949나 UTF-16으로 저장한 파일은 읽지 못해요. 파일을 열고 글을 복사해서 붙여 넣어 주세요.',
+        'UTF-8로 저장한 파일만 읽을 수 있어요. 파일을 열고 글을 복사해서 붙여 넣어 주세요.',
       unreadable: '파일을 읽지 못했어요. 다시 고르거나 글을 붙여 넣어 주세요.',
       'empty-clipboard': '붙여 넣을 글이 없어요. 글을 먼저 복사하고, 붙여 넣기를 허용해 주세요.',
     },

@@ -28,7 +28,7 @@ export const readCatalog = defineCatalog({
       reviewNotes: 'Review the notes',
       saveFailed: 'Your reading position could not be saved. Check your free storage.',
     },
-    draftGuide: '{{technique}}: {{instruction}}\n“{{quote}}” ({{author}}, {{title}})',
+    draftGuide: '{{technique}}: {{instruction}}\n“{{quote}}” ({{author}}, 「{{title}}」)',
     techniqueInstruction: {
       metaphor: 'Pick one thing you saw today and write what it resembles.',
       contrast: 'Set two opposite things side by side in one sentence.',
@@ -60,7 +60,7 @@ export const readCatalog = defineCatalog({
     noMatch: {
       gridText: '빈 책장',
       title: '찾는 작품이 없어요',
-      description: '조건을 줄이거나 초성으로 찾아보세요. ‘ㅇㄷㅈ’만 적어도 윤동주가 나와요.',
+      description: '조건을 줄이거나 초성으로 찾아보세요.\n‘ㅇㄷㅈ’만 적어도 윤동주가 나와요.',
       action: '모든 작품 보기',
     },
     reader: {
@@ -79,7 +79,7 @@ export const readCatalog = defineCatalog({
       reviewNotes: '해설 모아 보기',
       saveFailed: '읽던 곳을 저장하지 못했어요. 저장 공간을 확인해 보세요.',
     },
-    draftGuide: '{{technique}}: {{instruction}}\n“{{quote}}” ({{author}}, {{title}})',
+    draftGuide: '{{technique}}: {{instruction}}\n“{{quote}}” ({{author}}, 「{{title}}」)',
     techniqueInstruction: {
       metaphor: '오늘 본 것 하나를 골라 무엇을 닮았는지 써 보세요.',
       contrast: '서로 반대인 두 가지를 한 문장에 나란히 놓아 보세요.',

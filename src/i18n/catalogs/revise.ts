@@ -15,7 +15,7 @@ export const reviseCatalog = defineCatalog({
       action: 'Start writing',
     },
     noHints: {
-      title: 'Nothing stands out',
+      title: 'No hints to review',
       description: 'Read it aloud once. Tap any sentence to edit it.',
       action: 'Back to writing',
     },
@@ -102,7 +102,7 @@ export const reviseCatalog = defineCatalog({
       close: '글 보기',
       active: '힌트 {{hintCount, number}}',
       dismissed: '그대로 둔 곳 {{hintCount, number}}',
-      restore: '다시 보기',
+      restore: '되살리기',
       empty: {
         active: '남은 힌트가 없어요.',
         dismissed: '그대로 둔 표현은 여기에 모여요. 언제든 다시 꺼내 보세요.',

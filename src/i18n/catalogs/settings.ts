@@ -14,7 +14,7 @@ export const settingsCatalog = defineCatalog({
       description: 'New sentences plus passed drills',
       value: '{{dailyGoal}} a day',
       explanation:
-        'Each new sentence and each passed drill counts as one. One a day is enough, and a new goal keeps the days that you have met.',
+        'Each new sentence or passed drill counts as one. One a day is enough. Days you have already completed still count if you change the goal.',
     },
     reminder: {
       label: 'Daily reminder',
@@ -97,7 +97,7 @@ export const settingsCatalog = defineCatalog({
       description: '새로 쓴 문장 + 통과한 훈련',
       value: '{{dailyGoal}}개',
       explanation:
-        '새로 쓴 문장과 통과한 훈련을 하나씩 세요. 하루 한 문장이면 충분해요. 목표를 바꿔도 이미 채운 날은 그대로예요.',
+        '새로 쓴 문장과 통과한 훈련을 합쳐서 세어요. 하루 한 문장이면 충분해요. 목표를 바꿔도 이미 채운 날은 그대로예요.',
     },
     reminder: {
       label: '글쓰기 알림',

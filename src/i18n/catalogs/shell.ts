@@ -16,12 +16,12 @@ export const shellCatalog = defineCatalog({
     newerSchema: {
       title: 'Please update the app',
       description:
-        'A newer version saved your writing. It is all still here, and opens after the update.',
+        'Your writing was saved in a newer version. It is all still here and will open once you update.',
     },
     renderFailed: {
       title: 'This screen stopped working',
-      description: 'Your saved writing is safe. Carry on from the first screen.',
-      action: 'Start again',
+      description: 'Your saved writing is safe.\nCarry on from the home screen.',
+      action: 'Go to home screen',
     },
   },
   ko: {
@@ -34,7 +34,7 @@ export const shellCatalog = defineCatalog({
     openFailed: {
       title: '원고를 열지 못했어요',
       description:
-        '지운 글은 없어요. 저장 공간을 비우고 다시 해 보세요. 앱을 지우면 원고도 함께 사라지니 그대로 두세요.',
+        '글은 그대로 있어요.\n저장 공간을 비우고 다시 해 보세요.\n앱은 지우지 마세요. 원고도 사라져요.',
     },
     newerSchema: {
       title: '앱을 업데이트해 주세요',

@@ -3,7 +3,7 @@ import { defineCatalog } from '../define-catalog';
 export const trashCatalog = defineCatalog({
   en: {
     title: 'Trash',
-    retention: 'Deleted pieces and works stay here for 30 days.',
+    retention: 'Deleted pieces and works stay here for\u00A030\u00A0days.',
     work: 'Work',
     piecesKept: 'Its pieces were kept as drafts',
     remainingDays_one: '{{count}} day left',

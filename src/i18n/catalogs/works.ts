@@ -4,6 +4,7 @@ export const worksCatalog = defineCatalog({
   en: {
     workCount_one: '{{count, number}} work',
     workCount_other: '{{count, number}} works',
+    shelfTotals: '{{genre}} · {{pieces}}\n{{characters}}',
     finishedCount_one: '{{count, number}} finished piece',
     finishedCount_other: '{{count, number}} finished pieces',
     empty: {
@@ -49,9 +50,9 @@ export const worksCatalog = defineCatalog({
       action: 'Delete work',
       question: 'Delete its pieces too?',
       keepPieces: 'Return pieces to drafts',
-      keepPiecesDescription: 'Only the work is deleted. Its pieces go to Write.',
+      keepPiecesDescription: 'Only the work is deleted. Its pieces move to the Write tab.',
       deletePieces: 'Delete pieces too',
-      deletePiecesDescription: 'You can restore them from Trash for 30 days.',
+      deletePiecesDescription: 'You can restore them from Trash for 30\u00A0days.',
       piecesKept: 'Work deleted. Its pieces are drafts again.',
     },
     export: {
@@ -69,6 +70,7 @@ export const worksCatalog = defineCatalog({
   },
   ko: {
     workCount_other: '작품 {{count, number}}',
+    shelfTotals: '{{genre}} · {{pieces}} · {{characters}}',
     finishedCount_other: '완성한 글 {{count, number}}편',
     empty: {
       gridText: '첫 작품',
@@ -118,7 +120,7 @@ export const worksCatalog = defineCatalog({
       action: '작품 삭제하기',
       question: '담긴 글도 삭제할까요?',
       keepPieces: '글은 남기기',
-      keepPiecesDescription: '작품만 지우고, 글은 쓰고 있는 글로 돌려놓아요.',
+      keepPiecesDescription: '작품만 지우고, 글은 쓰기 탭으로 옮겨요.',
       deletePieces: '글도 함께 삭제하기',
       deletePiecesDescription: '30일 안에는 휴지통에서 되살릴 수 있어요.',
       piecesKept: '작품을 지우고 글은 남겨 두었어요',
@@ -131,7 +133,7 @@ export const worksCatalog = defineCatalog({
       txtDescription: '한글, 워드, 메모장 어디서나 열려요',
       md: '마크다운 (.md)',
       mdDescription: '제목 서식을 살려 블로그나 노트 앱에 옮겨요',
-      failed: '내보내지 못했어요. 글은 그대로 있어요.',
+      failed: '내보내지 못했어요. 글은 그대로 있으니 다시 해 보세요.',
     },
     reader: { next: '다음 글', end: '끝' },
   },

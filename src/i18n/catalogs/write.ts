@@ -4,18 +4,18 @@ export const writeCatalog = defineCatalog({
   en: {
     newDraft: 'New',
     importDraft: 'Import an unfinished draft',
-    draftCount: 'Drafts {{draftCount, number}}',
+    draftCount: 'Drafts ({{draftCount, number}})',
     slotProgress: '{{filledCount}} of {{slotCount}} slots filled',
     draftMenu: 'Options for {{title}}',
     deleteDraft: 'Delete draft',
     empty: {
       gridText: 'Begin',
       title: 'No drafts yet',
-      description: 'Fill a skeleton one slot at a time,\nand you have a finished piece.',
+      description: 'Follow a skeleton, one slot at a time,\nand you’ll have a finished piece.',
     },
     genrePicker: {
       title: 'What will you write?',
-      freeDescription: 'Whatever comes, with no skeleton',
+      freeDescription: 'Whatever comes to mind',
     },
     prompt: {
       title: 'Today’s prompt',

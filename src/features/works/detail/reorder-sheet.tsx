@@ -32,14 +32,6 @@ export function ReorderSheet({ pieces, index, onMove, onClose }: ReorderSheetPro
   const { t } = useTranslation();
   const styles = useStyles();
 
-  /** A missing piece gives a blank line, so that the sheet keeps its height. */
-  function formatPiece(pieceIndex: number): string {
-    const piece = pieces[pieceIndex];
-    return piece
-      ? `${pieceIndex + 1}\u2002${piece.displayTitle || t('common.untitled')}`
-      : '\u00A0';
-  }
-
   const buttons = listPieceMoves(index, pieces.length).map(({ name, toIndex }) => (
     <Touchable
       key={name}
@@ -62,22 +54,42 @@ export function ReorderSheet({ pieces, index, onMove, onClose }: ReorderSheetPro
       footer={<View style={styles.buttons}>{buttons}</View>}
     >
       <Card variant="inset" style={styles.pieces}>
-        <Text variant="excerpt" color="textSecondary" numberOfLines={1}>
-          {formatPiece(index - 1)}
-        </Text>
-        <Text variant="heading" color="accent" numberOfLines={1}>
-          {formatPiece(index)}
-        </Text>
-        <Text variant="excerpt" color="textSecondary" numberOfLines={1}>
-          {formatPiece(index + 1)}
-        </Text>
+        <PieceLine pieces={pieces} index={index - 1} />
+        <PieceLine pieces={pieces} index={index} isMoving />
+        <PieceLine pieces={pieces} index={index + 1} />
       </Card>
     </Sheet>
   );
 }
 
+interface PieceLineProps extends Pick<ReorderSheetProps, 'pieces' | 'index'> {
+  isMoving?: boolean;
+}
+
+/** An `index` outside `pieces` gives a blank line, so that the sheet keeps its height. */
+function PieceLine({ pieces, index, isMoving = false }: PieceLineProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const piece = pieces[index];
+  const variant = isMoving ? 'heading' : 'excerpt';
+  const color = isMoving ? 'accent' : 'textSecondary';
+  return (
+    <View accessible={piece !== undefined} style={styles.line}>
+      <Text variant={variant} color={color} style={styles.number}>
+        {piece ? index + 1 : '\u00A0'}
+      </Text>
+      <Text variant={variant} color={color} numberOfLines={1} style={styles.title}>
+        {piece && (piece.displayTitle || t('common.untitled'))}
+      </Text>
+    </View>
+  );
+}
+
 const useStyles = createThemedStyles(({ colors }) => ({
   pieces: { gap: 6 },
+  line: { flexDirection: 'row', gap: 4 },
+  number: { minWidth: 24 },
+  title: { flex: 1 },
   buttons: { flexDirection: 'row', gap: 8 },
   button: {
     flex: 1,

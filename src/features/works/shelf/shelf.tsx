@@ -57,8 +57,12 @@ export function Shelf({ works }: { works: WorkSummary[] }): ReactNode {
 }
 
 function ShelfItem({ work, width }: { work: WorkSummary; width: number }): ReactNode {
-  const { formatWorkTotals } = useCaptionFormat();
-  const totals = formatWorkTotals(work);
+  const { t } = useTranslation();
+  const totals = t('works.shelfTotals', {
+    genre: t(`common.genre.${work.genre}`),
+    pieces: t('common.pieceCount', { count: work.finishedPieceCount }),
+    characters: t('common.characterCount', { count: work.characterCount }),
+  });
   return (
     <Touchable
       aria-label={`${work.title}, ${totals}`}
