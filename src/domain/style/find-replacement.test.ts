@@ -42,6 +42,7 @@ test.each([
   ['the verb ends a compound', '두 도시가 대회를 공동 개최했다.'],
   ['the flag is inside a title', '「잊혀진 계절」을 불렀다.'],
   ['the flag is a cited term', '‘금일’의 뜻을 물었다.'],
+  ['the sentence is about the word', '작일이라는 말은 낯설다.'],
   ['the sentence is long', '가'.repeat(81)],
 ])('offers no replacement when %s', (_reason, text) => {
   expect(replaceLastFlag(text)).toBeNull();

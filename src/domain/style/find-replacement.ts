@@ -17,6 +17,9 @@ const TEMPLATE_TOKEN = /\{([^}]+)\}|[^{]+/g;
 /** The text after a match that lies inside a title or a cited term: 「잊혀진 계절」, ‘금일’. */
 const CITATION_END = /^[^「『《〈‘.!?]{0,20}[」』》〉’]/;
 
+/** The text from a match on, when the sentence is about the word itself: 작일이라는 말. */
+const WORD_MENTION = /^\S{1,12}(?:라는|란) (?:말|단어|낱말|표현|용어)/;
+
 function renderTemplate(template: string, groups: PatternMatch['groups']): string {
   let output = '';
   for (const [token, placeholder] of template.matchAll(TEMPLATE_TOKEN)) {
@@ -43,6 +46,7 @@ export function findReplacement(text: string, flag: Span, rule: StyleRule): Repl
       if (start !== flag.start || end !== flag.end) continue;
       const template = match.pattern.replacement;
       if (template === null || CITATION_END.test(line.text.slice(match.end))) return null;
+      if (WORD_MENTION.test(line.text.slice(match.start))) return null;
       return { start, end, text: renderTemplate(template, match.groups) };
     }
   }
