@@ -14,9 +14,12 @@ import {
   pieces,
   readingStates,
   revisions,
+  slotTexts,
   works,
 } from './schema';
-import { getSlotsByPieceId } from './slot-text-repository';
+import { createSlotTextRows, getSlotsByPieceId } from './slot-text-repository';
+
+const PIECE_BATCH_SIZE = 25;
 
 type LearningRecords = Pick<
   Backup,
@@ -68,14 +71,20 @@ function selectRows<Table extends SQLiteTable>(
   const json = JSON.stringify(rows.map((row) => keys.map((key) => row[key])));
   const columns = keys.map((_, index) => sql`value ->> ${`$[${index}]`}`);
   // SQLite needs a WHERE clause to parse an ON CONFLICT after a SELECT.
-  return sql`select ${sql.join(columns, sql`, `)} from json_each(${json}) where true`;
+  return sql`select ${sql.join(columns, sql`, `)} from jsonb_each(${json}) where true`;
 }
 
-export async function insertPieceRows(
+/** Inserts `newPieces` with their text, in batches that bound the size of the JSON parameter. */
+export async function insertPieces(
   connection: Connection,
-  rows: readonly PieceRow[],
+  newPieces: readonly (PieceRow & PieceContent)[],
 ): Promise<void> {
-  await connection.insert(pieces).select(selectRows(pieces, rows));
+  for (let index = 0; index < newPieces.length; index += PIECE_BATCH_SIZE) {
+    const batch = newPieces.slice(index, index + PIECE_BATCH_SIZE);
+    const slotRows = batch.flatMap(({ id, slots }) => createSlotTextRows(id, slots));
+    await connection.insert(pieces).select(selectRows(pieces, batch));
+    await connection.insert(slotTexts).select(selectRows(slotTexts, slotRows));
+  }
 }
 
 /** Adds `records` to those stored. No count decreases, and no met day or read mark is lost. */

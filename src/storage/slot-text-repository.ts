@@ -36,19 +36,25 @@ export async function getSlotsByPieceId(
   return slotsByPieceId;
 }
 
+export function createSlotTextRows(
+  pieceId: string,
+  slots: readonly SlotText[],
+): (typeof slotTexts.$inferSelect)[] {
+  return slots.map(({ slotKey, text }) => {
+    const searchText = toSearchText(text);
+    return { pieceId, slotKey, text, searchText: searchText === text ? null : searchText };
+  });
+}
+
 export async function upsertSlotTexts(
   connection: Connection,
   pieceId: string,
   slots: readonly SlotText[],
 ): Promise<void> {
   if (slots.length === 0) return;
-  const rows = slots.map(({ slotKey, text }) => {
-    const searchText = toSearchText(text);
-    return { pieceId, slotKey, text, searchText: searchText === text ? null : searchText };
-  });
   await connection
     .insert(slotTexts)
-    .values(rows)
+    .values(createSlotTextRows(pieceId, slots))
     .onConflictDoUpdate({
       target: [slotTexts.pieceId, slotTexts.slotKey],
       set: { text: sql`excluded.text`, searchText: sql`excluded.search_text` },

@@ -1,7 +1,6 @@
 import type { BackupPiece } from '@/domain/backup/backup-format';
-import { insertPieceRows } from '@/storage/backup-repository';
+import { insertPieces } from '@/storage/backup-repository';
 import type { Connection } from '@/storage/database';
-import { upsertSlotTexts } from '@/storage/slot-text-repository';
 
 import { deriveContentColumns } from '../pieces/store-piece-content';
 
@@ -17,6 +16,5 @@ export async function addPieces(
     deletedAt: null,
     isDeletedWithWork: false,
   }));
-  await insertPieceRows(connection, rows);
-  for (const { id, slots } of backupPieces) await upsertSlotTexts(connection, id, slots);
+  await insertPieces(connection, rows);
 }

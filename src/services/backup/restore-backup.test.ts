@@ -64,6 +64,20 @@ test('restores 30 chapters of 5,000 characters into an empty database unchanged'
   expect(await dumpTables(newPhone)).toEqual({ ...(await dumpTables(oldPhone)), ...omittedTables });
 });
 
+test.each(['"인용"\\\n\t😀', '[1, 2]', '123', 'null'])(
+  'restores the JSON-like text %j unchanged',
+  async (text) => {
+    const oldPhone = await createTestServices();
+    const pieceId = await createCompleteDraft(oldPhone, 'free', '일기');
+    await saveSlotTexts(oldPhone, pieceId, [text]);
+    const newPhone = await createTestServices();
+
+    await restoreBackupText(newPhone, await createBackupText(oldPhone));
+
+    expect(await readSlotTexts(newPhone, pieceId)).toEqual([text]);
+  },
+);
+
 test('does not restore adFree', async () => {
   const oldPhone = await createTestServices();
   await changeSettings(oldPhone, { adFree: true });
