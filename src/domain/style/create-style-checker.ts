@@ -1,11 +1,11 @@
 import { countCharacters } from '@/domain/text/count-characters';
+import { splitLine } from '@/domain/text/sentences/split-line';
 import type { Span } from '@/domain/text/span';
-import { splitSentences } from '@/domain/text/split-sentences';
+import { splitNormalizedLines } from '@/domain/text/split-normalized-lines';
 
 import { createPatternMatcher } from './create-pattern-matcher';
 import { maskDialogue } from './mask-dialogue';
 import { selectMatches } from './select-matches';
-import { splitNormalizedLines } from './split-normalized-lines';
 import type { StyleFlag } from './style-flag';
 import type { LongSentenceRule, StyleRule } from './style-rule';
 
@@ -28,7 +28,7 @@ interface RuleSpan extends Span {
 
 function findLongSentences(rule: LongSentenceRule, line: string, maskedLine: string): RuleSpan[] {
   if (line.length <= rule.maxLength) return [];
-  return splitSentences(line)
+  return splitLine(line)
     .filter(({ start, end }) => end - start > rule.maxLength)
     .filter(({ start, end }) => countCharacters(maskedLine.slice(start, end)) > rule.maxLength)
     .map(({ start, end }) => ({ rule, start, end }));

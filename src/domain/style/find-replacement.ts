@@ -1,9 +1,9 @@
 import type { Span } from '@/domain/text/span';
+import { splitNormalizedLines } from '@/domain/text/split-normalized-lines';
 
 import { attachParticle } from './attach-particle';
 import { conjugateVerb } from './conjugate-verb';
 import { createPatternMatcher, type PatternMatch } from './create-pattern-matcher';
-import { splitNormalizedLines } from './split-normalized-lines';
 import type { StyleRule } from './style-rule';
 
 /** An edit that replaces the span with `text`. */

@@ -28,5 +28,6 @@ function removeContainedMatches(matches: readonly PatternMatch[]): PatternMatch[
 
 /** Selects the matches to flag. `matches` are those of one line, in the matcher's order. */
 export function selectMatches(matches: readonly PatternMatch[]): PatternMatch[] {
+  if (matches.length === 0) return [];
   return removeContainedMatches(filterByOccurrences(matches));
 }

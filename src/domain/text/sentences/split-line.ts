@@ -23,8 +23,7 @@ function findWordEnd(line: string, candidateIndex: number): number {
   return line[candidateIndex - 1] === ' ' ? candidateIndex - 1 : candidateIndex;
 }
 
-/** Splits one normalized, trimmed, non-empty line into sentences, in a single pass. */
-export function splitLine(line: string): Span[] {
+function splitTrimmedLine(line: string): Span[] {
   const sentences: Span[] = [];
   let start = 0;
   let index = findCandidateIndex(line, 0);
@@ -47,4 +46,15 @@ export function splitLine(line: string): Span[] {
   }
   sentences.push({ start, end: line.length });
   return sentences;
+}
+
+/** Returns the trimmed span of each sentence of one normalized line, in a single pass. */
+export function splitLine(line: string): Span[] {
+  const trimmedLine = line.trim();
+  if (trimmedLine === '') return [];
+  const offset = line.length - line.trimStart().length;
+  return splitTrimmedLine(trimmedLine).map(({ start, end }) => ({
+    start: offset + start,
+    end: offset + end,
+  }));
 }

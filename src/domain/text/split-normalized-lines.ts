@@ -1,4 +1,4 @@
-import { type MappedText, normalizeWithOffsets } from '@/domain/text/normalize-text';
+import { type MappedText, normalizeWithOffsets } from './normalize-text';
 
 /** Returns the non-empty lines of normalized `text`, each with a mapping to indexes of `text`. */
 export function splitNormalizedLines(text: string): MappedText[] {
