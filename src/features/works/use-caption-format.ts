@@ -11,6 +11,8 @@ interface CaptionFormat {
   /** Joins `parts` so that a line wraps between two of them, not between a number and its unit. */
   joinParts(parts: readonly string[]): string;
   formatWorkTotals(work: WorkSummary): string;
+  /** The same totals, with the line break that a cover's width needs in the current language. */
+  formatShelfTotals(work: WorkSummary): string;
   formatTextLength(characterCount: number): string;
 }
 
@@ -22,14 +24,21 @@ export function useCaptionFormat(): CaptionFormat {
     return parts.map((part) => part.replaceAll(' ', space)).join(`${space}· `);
   }
 
+  function formatTotalParts(work: WorkSummary): Record<'genre' | 'pieces' | 'characters', string> {
+    return {
+      genre: t(`common.genre.${work.genre}`),
+      pieces: t('common.pieceCount', { count: work.finishedPieceCount }),
+      characters: t('common.characterCount', { count: work.characterCount }),
+    };
+  }
+
   return {
     joinParts,
-    formatWorkTotals: (work) =>
-      joinParts([
-        t(`common.genre.${work.genre}`),
-        t('common.pieceCount', { count: work.finishedPieceCount }),
-        t('common.characterCount', { count: work.characterCount }),
-      ]),
+    formatWorkTotals(work) {
+      const { genre, pieces, characters } = formatTotalParts(work);
+      return joinParts([genre, pieces, characters]);
+    },
+    formatShelfTotals: (work) => t('works.shelfTotals', formatTotalParts(work)),
     formatTextLength: (characterCount) =>
       joinParts([
         t('common.characterCount', { count: characterCount }),

@@ -57,12 +57,8 @@ export function Shelf({ works }: { works: WorkSummary[] }): ReactNode {
 }
 
 function ShelfItem({ work, width }: { work: WorkSummary; width: number }): ReactNode {
-  const { t } = useTranslation();
-  const totals = t('works.shelfTotals', {
-    genre: t(`common.genre.${work.genre}`),
-    pieces: t('common.pieceCount', { count: work.finishedPieceCount }),
-    characters: t('common.characterCount', { count: work.characterCount }),
-  });
+  const { formatShelfTotals } = useCaptionFormat();
+  const totals = formatShelfTotals(work);
   return (
     <Touchable
       aria-label={`${work.title}, ${totals}`}
